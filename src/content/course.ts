@@ -1,4 +1,4 @@
-import type { Lesson, Rule, SentenceForm, Task } from '@/domain/course'
+import type { Course, Lesson, Rule, SentenceForm, Task } from '@/domain/course'
 import lesson01 from './lessons/01.json'
 import lesson02 from './lessons/02.json'
 import lesson03 from './lessons/03.json'
@@ -44,6 +44,8 @@ export const lessons: readonly Lesson[] = lessonFiles.map(({ tasks, ...lesson })
 export const tasks: readonly Task[] = lessonFiles.flatMap((lesson) =>
   lesson.tasks.map((task) => ({ ...task, form: task.form as SentenceForm, lessonId: lesson.id })),
 )
+
+export const course: Course = { lessons, tasks, taskIds: tasks.map((task) => task.id) }
 
 const tasksById = new Map(tasks.map((task) => [task.id, task]))
 

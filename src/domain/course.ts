@@ -42,3 +42,9 @@ export type GlossaryEntry = {
   /** Maps a tile word to its translation. */
   readonly forms: Readonly<Record<string, string>>
 }
+
+export type Course = {
+  readonly lessons: readonly Lesson[]
+  readonly tasks: readonly Task[]
+  readonly taskIds: readonly string[]
+}
