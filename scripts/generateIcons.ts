@@ -1,0 +1,63 @@
+/** Renders the app icons and the splash images in assets/ from the mascot. Needs `chromium` on PATH. */
+import { execFileSync } from 'node:child_process'
+import { readFileSync } from 'node:fs'
+import path from 'node:path'
+import { chromium } from '@playwright/test'
+
+type ImageSpecification = {
+  readonly fileName: string
+  readonly sizeInPixels: number
+  /** The mascot's width as a fraction of the image's. */
+  readonly scale: number
+  /** A CSS background. Without it the image is transparent. */
+  readonly background?: string
+  readonly svg: string
+}
+
+const ASSETS_DIRECTORY = path.join(__dirname, '../assets')
+const mascot = readFileSync(path.join(ASSETS_DIRECTORY, 'mascot/resting.svg'), 'utf8')
+
+/** Android tints a monochrome icon by its alpha channel, so the face is cut out of the silhouette. */
+const silhouette = `
+  <svg viewBox="0 0 120 120">
+    <style>
+      mask :is(path, ellipse):not([fill='none']) { fill: white; opacity: 1 }
+      mask [stroke] { stroke: white }
+      mask #face ellipse:not([fill='none']) { fill: black }
+      mask #face [stroke] { stroke: black }
+    </style>
+    <mask id="silhouette">${mascot}</mask>
+    <rect width="120" height="120" mask="url(#silhouette)" />
+  </svg>`
+
+// Android masks an adaptive icon to a circle of 61% of its width, and a splash image to a circle too.
+const images: readonly ImageSpecification[] = [
+  { fileName: 'icon.png', sizeInPixels: 1024, scale: 0.8, background: '#2bb4f5', svg: mascot },
+  { fileName: 'adaptive-icon.png', sizeInPixels: 1024, scale: 0.48, svg: mascot },
+  { fileName: 'monochrome-icon.png', sizeInPixels: 1024, scale: 0.48, svg: silhouette },
+  { fileName: 'favicon.png', sizeInPixels: 48, scale: 1, svg: mascot },
+  { fileName: 'splash-light.png', sizeInPixels: 1024, scale: 0.7, background: drawDisc('#e2f4fe'), svg: mascot },
+  { fileName: 'splash-dark.png', sizeInPixels: 1024, scale: 0.7, background: drawDisc('#14324a'), svg: mascot },
+]
+
+function drawDisc(color: string): string {
+  return `radial-gradient(closest-side, ${color} 99.7%, transparent)`
+}
+
+async function generateIcons(): Promise<void> {
+  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
+  const browser = await chromium.launch({ executablePath })
+  const page = await browser.newPage()
+
+  for (const { fileName, sizeInPixels, scale, background = 'none', svg } of images) {
+    await page.setViewportSize({ width: sizeInPixels, height: sizeInPixels })
+    await page.setContent(`
+      <body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${background}">
+        <div style="display: grid; width: ${scale * sizeInPixels}px">${svg}</div>
+      </body>`)
+    await page.screenshot({ path: path.join(ASSETS_DIRECTORY, fileName), omitBackground: true })
+  }
+  await browser.close()
+}
+
+void generateIcons()
