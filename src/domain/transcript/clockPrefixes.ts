@@ -7,6 +7,7 @@ type ClockPrefix = {
 
 const ADVERBS = [[], ['già'], ['ancora'], ['quasi'], ['ormai'], ['circa']]
 const INVARIABLE_WORDS = ['dopo', 'verso', 'entro', 'per', 'tra', 'non']
+const MINUTES_CONNECTORS = ['e', 'è', 'meno', '-']
 
 function createPrefix(pluralWords: readonly string[], singularWords: readonly string[]): ClockPrefix {
   return { plural: [...pluralWords, 'le'], singular: [...singularWords, "l'"], noun: singularWords }
@@ -28,11 +29,15 @@ export function hasWordsAt(spellings: readonly string[], index: number, expected
   return expectedWords.every((word, offset) => spellings[index + offset] === word)
 }
 
+export function isMinutesConnector(spelling = ''): boolean {
+  return MINUTES_CONNECTORS.includes(spelling)
+}
+
 /** Returns true when the number at `index` names an hour: in `alle 14`, but not in `le 14 mele`. */
 export function isHourPosition(spellings: readonly string[], index: number): boolean {
   const prefixEnd = spellings[index - 1] === 'ore' ? index - 1 : index
   const nextSpelling = spellings[index + 1]
-  const canCountNextWord = nextSpelling !== undefined && nextSpelling !== 'e' && nextSpelling !== 'meno'
+  const canCountNextWord = nextSpelling !== undefined && !isMinutesConnector(nextSpelling)
   return (canCountNextWord ? CLOCK_PREFIXES : [...CLOCK_PREFIXES, ARTICLE_PREFIX])
     .flatMap((prefix) => [prefix.plural, prefix.singular])
     .some((words) => hasWordsAt(spellings, prefixEnd - words.length, words))

@@ -13,6 +13,7 @@ describe('clock times', () => {
     ['sono le 3 e 30', 'sono le tre e mezza'],
     ['sono le tre e 30', 'sono le tre e mezza'],
     ['sono le 3 e mezzo', 'sono le tre e mezza'],
+    ['sono le 3 è mezzo', 'sono le tre e mezza'],
     ['sono le 3:00 e mezzo', 'sono le tre e mezza'],
     ['sono le 3 e ½', 'sono le tre e mezza'],
     ['sono le ore 15:30', 'sono le tre e mezza'],

@@ -1,4 +1,4 @@
-import { ARTICLE_PREFIX, CLOCK_PREFIXES, hasWordsAt, isHourPosition } from './clockPrefixes'
+import { ARTICLE_PREFIX, CLOCK_PREFIXES, hasWordsAt, isHourPosition, isMinutesConnector } from './clockPrefixes'
 import { isCurrency } from './priceReadings'
 import { createReadings, type Reading } from './reading'
 import { spellClockTime, spellHour, spellMinutes } from './spellClockTime'
@@ -7,7 +7,6 @@ type WrittenTime = { readonly hour: number; readonly minutes: number; readonly w
 
 const CLOCK_TIME = /^([01]?\d|2[0-4])(?:[:.,]([0-5]\d))?$/
 const MINUTES = /^[0-5]?\d$/
-const MINUTES_CONNECTORS = ['e', 'meno', '-']
 const HOUR_NAMES = Array.from({ length: 25 }, (_, hour) => spellHour(hour)).flat()
 
 /** Parses `15:30`, `15.30`, `15,30` or a bare hour, with the `ore` that a recognizer can put before it. */
@@ -53,7 +52,7 @@ function getPrefixedTimeReadings(spellings: readonly string[], index: number): R
 
 /** Reads minutes that are a separate word: the `30` of `le 3 e 30` or the `mezzo` of `le tre e mezzo`. */
 function getMinutesReadings(spellings: readonly string[], index: number): Reading[] {
-  if (!MINUTES_CONNECTORS.includes(spellings[index - 1] ?? '') || !isWholeHour(spellings, index - 2)) return []
+  if (!isMinutesConnector(spellings[index - 1]) || !isWholeHour(spellings, index - 2)) return []
   const spelling = spellings[index] ?? ''
   if (spelling === 'mezzo' || spelling === 'mezza') return createReadings(['mezzo', 'mezza'])
   return MINUTES.test(spelling) ? createReadings(spellMinutes(Number(spelling))) : []
