@@ -23,7 +23,10 @@ const responses = {
 const logger = { logError: jest.fn() }
 const recognizer = createDeviceRecognizer(logger)
 
-beforeEach(() => jest.resetAllMocks())
+beforeEach(() => {
+  jest.resetAllMocks()
+  nativeModule.getPermissionsAsync.mockResolvedValue(responses.undetermined)
+})
 
 it.each(Object.entries(responses))('reads the permission %s', async (permission, response) => {
   nativeModule.getPermissionsAsync.mockResolvedValue(response)
@@ -38,6 +41,20 @@ it('reads a permission that was denied and then granted in the system settings',
   expect(await recognizer.requestPermission()).toBe('blocked')
   await recognizer.openPermissionSettings()
   expect(await recognizer.getPermission()).toBe('granted')
+})
+
+it('does not request a permission that is already granted', async () => {
+  nativeModule.getPermissionsAsync.mockResolvedValue(responses.granted)
+
+  expect(await recognizer.requestPermission()).toBe('granted')
+  expect(nativeModule.requestPermissionsAsync).not.toHaveBeenCalled()
+})
+
+it('requests a blocked permission again, because Android also reports a dismissed prompt as blocked', async () => {
+  nativeModule.getPermissionsAsync.mockResolvedValue(responses.blocked)
+  nativeModule.requestPermissionsAsync.mockResolvedValue(responses.granted)
+
+  expect(await recognizer.requestPermission()).toBe('granted')
 })
 
 it('reports undetermined when the request rejects', async () => {

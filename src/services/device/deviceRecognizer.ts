@@ -42,6 +42,12 @@ export function createDeviceRecognizer(logger: Logger): Recognizer {
     return resolvePermission(ExpoSpeechRecognitionModule.getPermissionsAsync())
   }
 
+  async function requestPermission(): Promise<MicrophonePermission> {
+    // On Android a request can pause the activity even when it shows no prompt, which the app sees as `background`.
+    if ((await getPermission()) === 'granted') return 'granted'
+    return resolvePermission(ExpoSpeechRecognitionModule.requestPermissionsAsync())
+  }
+
   function runSession({ contextualWords, onInterim }: RecognitionRequest): Promise<SessionOutcome> {
     session?.abort()
     session = startRecognitionSession({
@@ -77,7 +83,7 @@ export function createDeviceRecognizer(logger: Logger): Recognizer {
 
   return {
     getPermission,
-    requestPermission: () => resolvePermission(ExpoSpeechRecognitionModule.requestPermissionsAsync()),
+    requestPermission,
     openPermissionSettings: () =>
       openSettings().catch((error: unknown) => logger.logError('Opening the app settings failed', error)),
     listen,
