@@ -1,8 +1,8 @@
-/** Renders the app icons and the splash images in assets/ from the mascot. Needs `chromium` on PATH. */
-import { execFileSync } from 'node:child_process'
+/** Renders the app icons and the splash images in assets/ from the mascot. */
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import { chromium } from '@playwright/test'
+import { CHROMIUM_LAUNCH_OPTIONS } from './chromium'
 
 type ImageSpecification = {
   readonly fileName: string
@@ -45,8 +45,7 @@ function drawDisc(color: string): string {
 }
 
 async function generateIcons(): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
-  const browser = await chromium.launch({ executablePath })
+  const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS)
   const page = await browser.newPage()
 
   for (const { fileName, sizeInPixels, scale, background = 'none', svg } of images) {

@@ -1,0 +1,1 @@
+export { LessonWordsScreen as default } from '@/features/lessons/LessonWordsScreen'

@@ -1,0 +1,9 @@
+import FontAwesome6 from '@expo/vector-icons/FontAwesome6'
+import { usePalette, type PaletteColor } from '@/theme/palette'
+
+type IconProps = { name: string; size?: number; color?: PaletteColor }
+
+/** Decorative: the control around it carries the label. */
+export function Icon({ name, size = 18, color = 'text' }: IconProps) {
+  return <FontAwesome6 aria-hidden solid name={name} size={size} color={usePalette()[color]} />
+}

@@ -1,0 +1,30 @@
+import type { PropsWithChildren } from 'react'
+import type { ViewStyle } from 'react-native'
+import { Modal, Portal } from 'react-native-paper'
+
+export type OverlayProps = PropsWithChildren<{ isVisible: boolean; onDismiss: () => void }>
+
+const CONTAINER_STYLE: ViewStyle = { width: '100%', maxHeight: '92%', alignSelf: 'center', shadowOpacity: 0 }
+
+/** Dims the app behind `children`. They render in Paper's portal, outside the navigator, so they cannot use its hooks. */
+export function Overlay({
+  isVisible,
+  onDismiss,
+  maxWidth,
+  style,
+  children,
+}: OverlayProps & { maxWidth: number; style: ViewStyle }) {
+  return (
+    <Portal>
+      <Modal
+        visible={isVisible}
+        overlayAccessibilityLabel="Закрыть окно"
+        style={style}
+        contentContainerStyle={[CONTAINER_STYLE, { maxWidth }]}
+        onDismiss={onDismiss}
+      >
+        {children}
+      </Modal>
+    </Portal>
+  )
+}

@@ -1,0 +1,23 @@
+import { Text } from 'react-native'
+import { usePalette, type PaletteColor } from '@/theme/palette'
+import { joinLeadingHyphens, Typography, type TypographyProps } from './Typography'
+
+type RichTextProps = Omit<TypographyProps, 'children'> & { text: string; boldColor?: PaletteColor }
+
+/** Shows course text, where `**bold**` is the only markup. */
+export function RichText({ text, boldColor = 'text', ...typographyProps }: RichTextProps) {
+  const palette = usePalette()
+  return (
+    <Typography {...typographyProps}>
+      {text.split('**').map((segment, index) =>
+        index % 2 === 0 ? (
+          segment
+        ) : (
+          <Text key={index} className="font-heavy" style={{ color: palette[boldColor] }}>
+            {joinLeadingHyphens(segment)}
+          </Text>
+        ),
+      )}
+    </Typography>
+  )
+}

@@ -1,0 +1,34 @@
+import { ScrollView, View } from 'react-native'
+import { IconButton } from './IconButton'
+import { Motion } from './Motion'
+import { Overlay, type OverlayProps } from './Overlay'
+import { useBottomPadding } from './Screen'
+import { Typography } from './Typography'
+
+export function Sheet({ isVisible, onDismiss, title, children }: OverlayProps & { title: string }) {
+  const paddingBottom = useBottomPadding()
+  return (
+    <Overlay
+      isVisible={isVisible}
+      maxWidth={560}
+      style={{ justifyContent: 'flex-end', marginBottom: 0 }}
+      onDismiss={onDismiss}
+    >
+      <Motion effect="slideUp" style={{ flexShrink: 1 }}>
+        <View role="dialog" aria-label={title} className="shrink rounded-t-sheet bg-surface">
+          <View className="flex-row items-center gap-3 px-5 pb-3 pt-5">
+            <Typography role="heading" variant="tile" className="flex-1">
+              {title}
+            </Typography>
+            <IconButton icon="xmark" label="Закрыть" onPress={onDismiss} />
+          </View>
+          <ScrollView>
+            <View className="gap-3 px-5" style={{ paddingBottom }}>
+              {children}
+            </View>
+          </ScrollView>
+        </View>
+      </Motion>
+    </Overlay>
+  )
+}

@@ -1,0 +1,1 @@
+export { LessonWordList } from './LessonWordList'

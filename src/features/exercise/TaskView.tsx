@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react'
+import { ScrollView, View } from 'react-native'
+import { COLUMN_CLASSES } from '@/components/Screen'
+import type { Task } from '@/domain/course'
+import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
+import { ExerciseControls } from './ExerciseControls'
+import { FirstTaskHint } from './FirstTaskHint'
+import { ResultPanel } from './result/ResultPanel'
+import { TaskPrompt } from './TaskPrompt'
+import { AnswerStrip } from './tiles/AnswerStrip'
+import { GlossBubble, type GlossRequest } from './tiles/GlossBubble'
+import { PoolCover } from './tiles/PoolCover'
+import { TilePool } from './tiles/TilePool'
+import { TileTravelScope } from './tiles/TileTravel'
+import { useSession } from './useSession'
+
+type TaskViewProps = {
+  task: Task
+  sessionId: string
+  /** The sentence is heard, and its Russian shows only after the check. */
+  isByEar: boolean
+  /** A dialog or sheet is open above the task. */
+  isCovered: boolean
+  onOpenRule: () => void
+}
+
+export function TaskView({ task, sessionId, isByEar, isCovered, onOpenRule }: TaskViewProps) {
+  const { isShort } = useLayoutMetrics()
+  const scrollRef = useRef<ScrollView>(null)
+  const [glossRequest, setGlossRequest] = useState<GlossRequest | null>(null)
+  const result = useSession((session) => session.results[session.index])
+
+  function revealStrip(): void {
+    if (result) scrollRef.current?.scrollToEnd({ animated: false })
+  }
+
+  return (
+    <>
+      {/* On a small screen the result leaves little room, and the marked strip is the part to keep in view. */}
+      <ScrollView ref={scrollRef} className="flex-1" contentContainerClassName="grow" onLayout={revealStrip}>
+        <View className={`${COLUMN_CLASSES} grow pb-2 ${isShort ? 'gap-2' : 'gap-5 pt-4'}`}>
+          <TaskPrompt task={task} result={result} isByEar={isByEar} />
+          <TileTravelScope>
+            <AnswerStrip task={task} result={result} onRequestGloss={setGlossRequest} />
+            {!result && (
+              <View className="grow justify-end gap-3">
+                <FirstTaskHint />
+                <View>
+                  <GlossBubble request={glossRequest} onExpire={setGlossRequest} />
+                  <PoolCover>
+                    <TilePool task={task} sessionId={sessionId} onRequestGloss={setGlossRequest} />
+                  </PoolCover>
+                </View>
+              </View>
+            )}
+          </TileTravelScope>
+        </View>
+      </ScrollView>
+      {result ? (
+        <ResultPanel task={task} result={result} isCovered={isCovered} onOpenRule={onOpenRule} />
+      ) : (
+        <ExerciseControls />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { DoubleTapGuard } from '@/components/DoubleTapGuard'
+import { COLUMN_CLASSES, useBottomPadding } from '@/components/Screen'
+import { useCloseScreen } from '@/components/ScreenHeader'
+import { course } from '@/content/course'
+import type { SessionSource } from '@/domain/session'
+import { planSession } from '@/domain/sessionPlan'
+import { useStores } from '@/stores/storesContext'
+
+export function SummaryButtons({ source }: { source: SessionSource }) {
+  const { exerciseStore, userDataStore, services } = useStores()
+  const closeScreen = useCloseScreen()
+  const [hasMoreTasks] = useState(() => {
+    const context = { course, progress: userDataStore.getState(), now: services.clock.getCurrentTime(), seed: '' }
+    return planSession(source, context).length > 0
+  })
+
+  return (
+    <View className={`${COLUMN_CLASSES} pt-2`} style={{ paddingBottom: useBottomPadding() }}>
+      <DoubleTapGuard className="gap-2">
+        {hasMoreTasks && (
+          <Button label="Ещё раз" tone="primary" onPress={() => exerciseStore.getState().start(source)} />
+        )}
+        {source.type === 'lesson' ? (
+          <Button label="К урокам" onPress={() => router.dismissTo('/')} />
+        ) : (
+          <Button label="К повторению" tone={hasMoreTasks ? undefined : 'primary'} onPress={closeScreen} />
+        )}
+      </DoubleTapGuard>
+    </View>
+  )
+}

@@ -1,0 +1,41 @@
+import { useMemo } from 'react'
+import { View } from 'react-native'
+import type { Task } from '@/domain/course'
+import { createTilePool, type Tile } from '@/domain/tiles'
+import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
+import { useSession } from '../useSession'
+import type { GlossRequest } from './GlossBubble'
+import { usePickTile } from './usePickTile'
+import { WordTile } from './WordTile'
+
+type GlossProps = { onRequestGloss: (request: GlossRequest) => void }
+
+function PoolTile({ task, tile, onRequestGloss }: GlossProps & { task: Task; tile: Tile }) {
+  const isPicked = useSession((session) => session.picks.includes(tile.id))
+  return (
+    <WordTile
+      testID="pool-tile"
+      tile={tile}
+      state={isPicked ? 'vacant' : 'movable'}
+      actionHint="Добавить в ответ"
+      onPress={usePickTile(task)}
+      onRequestGloss={onRequestGloss}
+    />
+  )
+}
+
+export function TilePool({ task, sessionId, onRequestGloss }: GlossProps & { task: Task; sessionId: string }) {
+  const { isShort } = useLayoutMetrics()
+  const tiles = useMemo(() => createTilePool(task, sessionId), [task, sessionId])
+  return (
+    <View
+      role="group"
+      aria-label="Слова для ответа"
+      className={`flex-row flex-wrap justify-center ${isShort ? 'gap-1.5' : 'gap-x-2.5 gap-y-3'}`}
+    >
+      {tiles.map((tile) => (
+        <PoolTile key={tile.id} task={task} tile={tile} onRequestGloss={onRequestGloss} />
+      ))}
+    </View>
+  )
+}

@@ -1,0 +1,87 @@
+import { memo } from 'react'
+import { Pressable, View } from 'react-native'
+import { Motion } from '@/components/Motion'
+import { RaisedSurface } from '@/components/RaisedSurface'
+import { ITALIAN_LANGUAGE_PROPS, Typography } from '@/components/Typography'
+import type { Tile } from '@/domain/tiles'
+import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
+import type { GlossRequest } from './GlossBubble'
+import { TileTravel } from './TileTravel'
+
+export const TILE_HEIGHT = 52
+
+const FACE_COLORS = {
+  movable: { fillColor: 'surface', edgeColor: 'outline', textColor: 'text' },
+  locked: { fillColor: 'surface', edgeColor: 'outline', textColor: 'text' },
+  correct: { fillColor: 'primaryTint', edgeColor: 'primaryBorder', textColor: 'primaryText' },
+  wrong: { fillColor: 'errorTint', edgeColor: 'errorBorder', textColor: 'errorText' },
+} as const
+
+/** `vacant` is the placeholder that a picked tile leaves in the pool. */
+export type TileState = keyof typeof FACE_COLORS | 'vacant'
+
+function TileFace({ word, state, isPressed }: { word: string; state: keyof typeof FACE_COLORS; isPressed: boolean }) {
+  const { isNarrow } = useLayoutMetrics()
+  const { textColor, ...surfaceColors } = FACE_COLORS[state]
+  return (
+    <RaisedSurface
+      {...surfaceColors}
+      isPressed={isPressed}
+      minHeight={TILE_HEIGHT}
+      className={`min-w-[52px] items-center justify-center rounded-2xl ${isNarrow ? 'px-2' : 'px-3.5'}`}
+    >
+      <Typography variant="tile" color={textColor} className={state === 'wrong' ? 'line-through' : ''}>
+        {word}
+      </Typography>
+    </RaisedSurface>
+  )
+}
+
+function TileBody({ tile, state, isPressed }: { tile: Tile; state: TileState; isPressed: boolean }) {
+  if (state === 'vacant') {
+    return (
+      <View className="rounded-2xl bg-surface-variant">
+        <View className="opacity-0">
+          <TileFace word={tile.word} state="locked" isPressed={false} />
+        </View>
+      </View>
+    )
+  }
+  const face = <TileFace word={tile.word} state={state} isPressed={isPressed} />
+  return <TileTravel tileId={tile.id}>{state === 'wrong' ? <Motion effect="shake">{face}</Motion> : face}</TileTravel>
+}
+
+type WordTileProps = {
+  testID: string
+  tile: Tile
+  state: TileState
+  /** Tells a screen reader what a press does. */
+  actionHint: string
+  onPress: (tileId: string) => void
+  onRequestGloss: (request: GlossRequest) => void
+}
+
+export const WordTile = memo(function WordTile({
+  testID,
+  tile,
+  state,
+  actionHint,
+  onPress,
+  onRequestGloss,
+}: WordTileProps) {
+  const { id, word } = tile
+  return (
+    <Pressable
+      {...ITALIAN_LANGUAGE_PROPS}
+      testID={testID}
+      role="button"
+      aria-label={state === 'wrong' ? `${word}: ошибка` : word}
+      accessibilityHint={actionHint}
+      disabled={state !== 'movable'}
+      onPress={() => onPress(id)}
+      onLongPress={() => onRequestGloss({ word })}
+    >
+      {({ pressed }) => <TileBody tile={tile} state={state} isPressed={pressed} />}
+    </Pressable>
+  )
+})

@@ -1,0 +1,46 @@
+import { Screen, ScrollContent } from '@/components/Screen'
+import { TabHeader } from '@/components/ScreenHeader'
+import { course } from '@/content/course'
+import { findCurrentLesson } from '@/domain/learnerProgress'
+import { getTaskTotals } from '@/domain/taskProgress'
+import { ActivityCounters } from '@/features/progress'
+import { MissingVoiceNotice } from '@/features/speech'
+import { useFocusedUserData } from '@/stores/useFocusedUserData'
+import { CourseCompleteBanner, CurrentLessonBanner } from './HomeBanner'
+import { LessonCard } from './LessonCard'
+
+export function HomeScreen() {
+  const session = useFocusedUserData((data) => data.session)
+  const taskProgress = useFocusedUserData((data) => data.taskProgress)
+  const lessonProgress = useFocusedUserData((data) => data.lessonProgress)
+  const currentLesson = findCurrentLesson(course.lessons, { session, taskProgress, lessonProgress })
+
+  return (
+    <Screen>
+      <TabHeader>
+        <ActivityCounters />
+      </TabHeader>
+      <ScrollContent isAboveBar>
+        {currentLesson ? (
+          <CurrentLessonBanner lesson={currentLesson} savedSession={session[currentLesson.id]} />
+        ) : (
+          <CourseCompleteBanner />
+        )}
+        <MissingVoiceNotice />
+        {course.lessons.map((lesson) => {
+          const { attemptedCount, masteredCount } = getTaskTotals(lesson.taskIds, taskProgress)
+          return (
+            <LessonCard
+              key={lesson.id}
+              lesson={lesson}
+              attemptedCount={attemptedCount}
+              masteredCount={masteredCount}
+              bestScore={lessonProgress[lesson.id]?.bestScore}
+              isCurrent={lesson === currentLesson}
+            />
+          )
+        })}
+      </ScrollContent>
+    </Screen>
+  )
+}

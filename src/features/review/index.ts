@@ -1,0 +1,1 @@
+export { useDueTaskIds } from './useDueTaskIds'

@@ -1,0 +1,36 @@
+import { useFonts } from 'expo-font'
+import { Stack } from 'expo-router'
+import { hide as hideSplashScreen } from 'expo-splash-screen'
+import { useEffect } from 'react'
+import { useStore } from 'zustand'
+import { VoiceHelpDialog } from '@/features/speech'
+import { useSetting, useStores } from '@/stores/storesContext'
+import { ThemeRoot } from '@/theme/ThemeRoot'
+import { FONT_SOURCES } from '@/theme/typography'
+import { SaveFailureToast } from './SaveFailureToast'
+import { useAppLifecycle } from './useAppLifecycle'
+
+export function RootLayout() {
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES)
+  const isDataLoaded = useStore(useStores().persistenceStore, (state) => state.isLoaded)
+  const themeChoice = useSetting('theme')
+  const isReady = isDataLoaded && (areFontsLoaded || fontError !== null)
+  useAppLifecycle()
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen()
+  }, [isReady])
+
+  if (!isReady) return null
+  return (
+    <ThemeRoot choice={themeChoice}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        {/* BackHandler does not see the iOS swipe, which would skip the exit confirmation. */}
+        <Stack.Screen name="exercise" options={{ gestureEnabled: false }} />
+      </Stack>
+      <VoiceHelpDialog />
+      <SaveFailureToast />
+    </ThemeRoot>
+  )
+}

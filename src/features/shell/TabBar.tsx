@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs'
+import { Pressable, View } from 'react-native'
+import { Icon } from '@/components/Icon'
+import { Typography } from '@/components/Typography'
+import { useDueTaskIds } from '@/features/review'
+import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
+
+const TABS = [
+  { routeName: 'index', label: 'Уроки', icon: 'book-open' },
+  { routeName: 'review', label: 'Повторение', icon: 'arrows-rotate' },
+  { routeName: 'dictionary', label: 'Словарь', icon: 'spell-check' },
+  { routeName: 'progress', label: 'Успехи', icon: 'chart-simple' },
+]
+
+const MAX_SHOWN_COUNT = 99
+
+type TabButtonProps = { label: string; icon: string; count: number; isSelected: boolean; onPress: () => void }
+
+function TabButton({ label, icon, count, isSelected, onPress }: TabButtonProps) {
+  const { isStacked } = useLayoutMetrics()
+  const color = isSelected ? 'primaryText' : 'textSubtle'
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={count > 0 ? `${label}: ${count}` : label}
+      className="min-h-14 grow basis-14 items-center justify-center gap-0.5 active:opacity-60"
+      onPress={onPress}
+    >
+      <View
+        className={`h-9 w-14 items-center justify-center rounded-full ${isSelected ? 'bg-primary-tint' : 'bg-surface'}`}
+      >
+        <Icon name={icon} size={19} color={color} />
+        {count > 0 && (
+          <View className="absolute -top-1 left-8 min-w-5 items-center rounded-full bg-accent px-1.5 py-0.5">
+            <Typography variant="caption" color="onFill" maxFontSizeMultiplier={1} numberOfLines={1}>
+              {Math.min(count, MAX_SHOWN_COUNT)}
+            </Typography>
+          </View>
+        )}
+      </View>
+      {/* Four enlarged labels do not fit in a row, and each tab's screen shows its name. */}
+      {!isStacked && (
+        <Typography variant="caption" color={color} numberOfLines={1}>
+          {label}
+        </Typography>
+      )}
+    </Pressable>
+  )
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const dueCount = useDueTaskIds().length
+  return (
+    <View className="border-t-2 border-outline bg-surface pt-1.5" style={{ paddingBottom: Math.max(insets.bottom, 6) }}>
+      <View role="tablist" className="w-full max-w-content flex-row self-center">
+        {TABS.map(({ routeName, label, icon }) => (
+          <TabButton
+            key={routeName}
+            label={label}
+            icon={icon}
+            count={routeName === 'review' ? dueCount : 0}
+            isSelected={state.routes[state.index]?.name === routeName}
+            onPress={() => navigation.navigate(routeName)}
+          />
+        ))}
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,3 @@
+export { SpeakButton, SpokenExample } from './SpeakButton'
+export { useSpeakOnRequest } from './useSpeakOnRequest'
+export { MissingVoiceNotice, VoiceHelpDialog } from './VoiceHelp'

@@ -1,0 +1,37 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper'
+import type { Palette } from './palette'
+import { REGULAR_FONT_FAMILY } from './typography'
+
+const BACKDROP_COLOR = 'rgba(10, 16, 28, 0.6)'
+
+export function createPaperTheme(palette: Palette, isDark: boolean): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme
+  const { surface } = palette
+  return {
+    ...baseTheme,
+    fonts: configureFonts({ config: { fontFamily: REGULAR_FONT_FAMILY, fontWeight: 'normal', letterSpacing: 0 } }),
+    colors: {
+      ...baseTheme.colors,
+      primary: palette.accentBorder,
+      error: palette.errorBorder,
+      background: palette.background,
+      outline: palette.outline,
+      surface,
+      onSurface: palette.text,
+      surfaceVariant: palette.surfaceVariant,
+      onSurfaceVariant: palette.textSubtle,
+      inverseSurface: palette.text,
+      inverseOnSurface: surface,
+      inversePrimary: palette.accentTint,
+      backdrop: BACKDROP_COLOR,
+      elevation: {
+        level0: 'transparent',
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
+    },
+  }
+}
