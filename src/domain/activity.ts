@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays'
 import { formatISO } from 'date-fns/formatISO'
+import { setHours } from 'date-fns/setHours'
 
 export type Activity = {
   /** By local calendar day, as `2027-01-31`. A count of 0 marks a day that a time zone change skipped. */
@@ -13,6 +14,11 @@ export function getDayKey(date: Date): string {
   return formatISO(date, { representation: 'date' })
 }
 
+/** Steps from noon: daylight saving can skip a late hour, which would move the result into the following day. */
+function getOffsetDayKey(date: Date | string, dayOffset: number): string {
+  return getDayKey(addDays(setHours(date, 12), dayOffset))
+}
+
 export function getAnswerCount(activity: Activity, date: Date): number {
   return activity.countsByDay[getDayKey(date)] ?? 0
 }
@@ -24,7 +30,7 @@ export function getAnswerCount(activity: Activity, date: Date): number {
 function includeSkippedDay({ countsByDay, lastAnswerAt }: Activity): Activity['countsByDay'] {
   if (lastAnswerAt === null) return countsByDay
   const dayKey = getDayKey(new Date(lastAnswerAt))
-  const isSkipped = !(dayKey in countsByDay) && getDayKey(addDays(lastAnswerAt, -1)) in countsByDay
+  const isSkipped = !(dayKey in countsByDay) && getOffsetDayKey(lastAnswerAt, -1) in countsByDay
   return isSkipped ? { ...countsByDay, [dayKey]: 0 } : countsByDay
 }
 
@@ -44,7 +50,7 @@ export function getDayStreak(activity: Activity, now: Date): number {
 
   function countActiveDays(firstOffset: number, step: number): number {
     let dayCount = 0
-    while (getDayKey(addDays(now, firstOffset + dayCount * step)) in countsByDay) dayCount++
+    while (getOffsetDayKey(now, firstOffset + dayCount * step) in countsByDay) dayCount++
     return dayCount
   }
 
