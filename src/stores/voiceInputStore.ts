@@ -34,6 +34,7 @@ type Dependencies = {
 
 export function createVoiceInputStore({ recognizer, exerciseStore, speechStore }: Dependencies) {
   const { fillFromSpeech, autoCheck, setAutoCheckSuspended } = exerciseStore.getState()
+  const getPicks = () => exerciseStore.getState().exercise?.session.picks
   /** Changes on each reset, so that the result of an abandoned attempt is ignored. */
   let attemptId = 0
   let stopTimer: ReturnType<typeof setTimeout> | undefined
@@ -53,9 +54,10 @@ export function createVoiceInputStore({ recognizer, exerciseStore, speechStore }
       }
     }
 
-    function applyOutcome(task: Task, outcome: RecognitionOutcome): void {
+    function applyOutcome(task: Task, outcome: RecognitionOutcome, isStripEdited: boolean): void {
       if (outcome.type === 'transcript') {
         const { tokens, unmatchedWords } = matchTranscript(task, outcome.alternatives)
+        if (tokens.length + unmatchedWords.length === 0) return applyOutcome(task, { type: 'silence' }, isStripEdited)
         setStatus({ type: 'heard', unmatchedWords })
         fillFromSpeech(tokens)
         // Dropping an unmatched `non` or pronoun could turn a wrong sentence into a right one.
@@ -67,7 +69,8 @@ export function createVoiceInputStore({ recognizer, exerciseStore, speechStore }
         void get().refreshPermission()
       } else {
         setStatus({ type: outcome.type })
-        autoCheck()
+        // An unedited strip can come from an earlier transcript with unmatched words, which waits for the learner.
+        if (isStripEdited) autoCheck()
       }
     }
 
@@ -82,13 +85,14 @@ export function createVoiceInputStore({ recognizer, exerciseStore, speechStore }
 
       speechStore.getState().stop()
       setStatus({ type: 'listening', transcript: '' })
+      const initialPicks = getPicks()
       const outcome = await recognizer.listen({
         contextualWords: getWords(createTiles(task)),
         onInterim(transcript) {
           if (isCurrent()) showInterim(task, transcript)
         },
       })
-      if (isCurrent()) applyOutcome(task, outcome)
+      if (isCurrent()) applyOutcome(task, outcome, getPicks() !== initialPicks)
     }
 
     function reset(): void {
