@@ -19,10 +19,14 @@ export function getCurrentTask({ session, source }: ActiveExercise): Task {
 export function updateSavedSessions(
   savedSessions: LearnerProgress['session'],
   { source, session, milestones }: ActiveExercise,
-  savedAt: Date,
+  now: Date,
 ): LearnerProgress['session'] {
   if (source.type !== 'lesson') return savedSessions
   const { lessonId } = source
-  if (session.state === 'finished') return omitKeys(savedSessions, [lessonId])
-  return { ...savedSessions, [lessonId]: { ...session, lessonId, milestones, savedAt: savedAt.toISOString() } }
+  const otherSessions = omitKeys(savedSessions, [lessonId])
+  if (session.state === 'finished') return otherSessions
+  // `savedAt` orders the saved sessions, so it must exceed the others even after the clock was set back.
+  const lowerBounds = Object.values(otherSessions).map((other) => Date.parse(other.savedAt) + 1)
+  const savedAt = new Date(Math.max(now.getTime(), ...lowerBounds)).toISOString()
+  return { ...otherSessions, [lessonId]: { ...session, lessonId, milestones, savedAt } }
 }

@@ -5,7 +5,7 @@ import { NO_MILESTONES } from '@/domain/learnerProgress'
 import { addMilestones, scoreAnswer } from '@/domain/scoring'
 import * as sessions from '@/domain/session'
 import { planSession } from '@/domain/sessionPlan'
-import { getTileIdsForWords } from '@/domain/tiles'
+import { getTileIdsForWords, getTilesById } from '@/domain/tiles'
 import type { Clock } from '@/services/services'
 import { getCurrentTask, updateSavedSessions, type ActiveExercise } from './activeExercise'
 import type { UserData } from './storage/userData'
@@ -16,7 +16,7 @@ export type ExerciseState = {
   start(source: sessions.SessionSource): boolean
   /** Continues the saved session of the lesson, or starts a new one when there is none. */
   resume(lessonId: number): void
-  /** Returns false when the tile is already picked or the task is checked. */
+  /** Returns false when the tile is already picked, belongs to another task, or the task is checked. */
   pickTile(tileId: string): boolean
   returnTile(tileId: string): void
   /** Returns false when there is no pick to undo. */
@@ -81,6 +81,8 @@ export function createExerciseStore(userDataStore: StoreApi<UserData>, clock: Cl
       },
 
       pickTile(tileId) {
+        const { exercise } = get()
+        if (!exercise || getTilesById(getCurrentTask(exercise), [tileId]).length === 0) return false
         const isPicked = updateSession((session) => sessions.addPick(session, tileId))
         if (isPicked) get().autoCheck()
         return isPicked
