@@ -8,6 +8,7 @@ import allowlist from './spellingAllowlist.json'
 const WORD = /\p{L}+(?:['-]\p{L}+)*'?/gu
 /** An ending or a stem that a rule quotes, such as -iamo or parl-, is not a word. */
 const AFFIX = /(?<!\p{L})-[\p{L}'-]+|[\p{L}']+-(?!\p{L})/gu
+const GENDER_ABBREVIATION = /(?<!\p{L})[мж]\. р\./gu
 const CYRILLIC_LETTER = /\p{Script=Cyrillic}/u
 
 function loadDictionary(factory, packageName) {
@@ -34,7 +35,7 @@ export async function createSpellChecker() {
   }
 
   return function findMisspellings(text) {
-    const words = text.replaceAll('**', '').replace(AFFIX, ' ').match(WORD) ?? []
+    const words = text.replaceAll('**', '').replace(AFFIX, ' ').replace(GENDER_ABBREVIATION, ' ').match(WORD) ?? []
     return words.filter((word) => !isSpelledCorrectly(word))
   }
 }
