@@ -22,7 +22,7 @@ export default defineConfig({
   ],
   // `expo serve` answers 404 for a deep link. With PREVIEW_PORT, a running `npm run preview` serves instead.
   webServer: {
-    command: `sirv dist/preview --single --quiet --port ${port}`,
+    command: `sirv dev/dist --single --quiet --port ${port}`,
     port,
     reuseExistingServer: 'PREVIEW_PORT' in process.env,
   },

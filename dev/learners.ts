@@ -67,9 +67,9 @@ function createActiveLearner(now: Date): LearnerProgress {
     course.taskIds.slice(startIndex, endIndex).map((taskId) => ({ taskId, verdicts }))
   const histories = [
     ...getHistories(0, 42, [true, true, true]),
-    ...getHistories(42, 52, [false, false, true]),
+    ...getHistories(42, 52, [false, false, false, true]),
     ...getHistories(60, 67, [true, true, true]),
-    ...getHistories(67, 73, [true, false]),
+    ...getHistories(67, 73, [false, true, false, false]),
     ...getHistories(73, 79, [true]),
   ]
   const earnedIds = ['firstLesson', 'perfectScore', 'streak3', 'spokenAnswer', 'targetReached']

@@ -61,7 +61,7 @@ export const SCREEN_STATES = {
   'home-target': ['/?learner=active', pressMatching('button', /Цель дня/)],
   'lesson-first-run': ['/lessons/4'],
   lesson: ['/lessons/2?learner=active'],
-  'lesson-rules': ['/lessons/2?learner=active', scrollTo(/^2\. /)],
+  'lesson-rules': ['/lessons/2?learner=active', scrollTo(/^Правила$/)],
   'lesson-complete': ['/lessons/9?learner=veteran'],
   'lesson-reset': ['/lessons/2?learner=active', press('Сбросить урок')],
   'lesson-words': ['/lessons/4/words'],

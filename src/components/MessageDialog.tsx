@@ -13,7 +13,14 @@ type MessageDialogProps = OverlayProps &
     action?: { label: string; tone?: Tone; onPress: () => void }
   }
 
-export function MessageDialog({ isVisible, onDismiss, dismissLabel, action, ...messageProps }: MessageDialogProps) {
+export function MessageDialog({
+  isVisible,
+  onDismiss,
+  dismissLabel,
+  action,
+  children,
+  ...messageProps
+}: MessageDialogProps) {
   const actionButton = action && (
     <Button
       label={action.label}
@@ -32,6 +39,7 @@ export function MessageDialog({ isVisible, onDismiss, dismissLabel, action, ...m
           <ScrollView>
             <DoubleTapGuard className="p-5">
               <MascotMessage {...messageProps}>
+                {children}
                 {action?.tone && actionButton}
                 <Button label={dismissLabel} tone={action?.tone ? undefined : 'primary'} onPress={onDismiss} />
                 {!action?.tone && actionButton}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react'
 import type { ViewStyle } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
+import { useHasJustAppeared } from './doubleTap'
 
 export type OverlayProps = PropsWithChildren<{ isVisible: boolean; onDismiss: () => void }>
 
@@ -14,10 +15,13 @@ export function Overlay({
   style,
   children,
 }: OverlayProps & { maxWidth: number; style: ViewStyle }) {
+  const hasJustAppeared = useHasJustAppeared(isVisible)
   return (
     <Portal>
       <Modal
         visible={isVisible}
+        dismissable={!hasJustAppeared}
+        dismissableBackButton
         overlayAccessibilityLabel="Закрыть окно"
         style={style}
         contentContainerStyle={[CONTAINER_STYLE, { maxWidth }]}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react'
-import { Pressable, View, type PressableProps } from 'react-native'
+import { Pressable, View, type PressableProps, type ViewStyle } from 'react-native'
 import { usePalette, type PaletteColor, type Tone } from '@/theme/palette'
 
 const OUTLINE_WIDTH = 2
@@ -12,6 +12,8 @@ type SurfaceProps = PropsWithChildren<{
   /** The width of the bottom border. */
   depth?: number
   minHeight?: number
+  /** For sizes that are computed at run time. */
+  style?: ViewStyle
   className?: string
 }>
 
@@ -24,11 +26,12 @@ export function RaisedSurface({
   minHeight,
   isPressed = false,
   className,
+  style,
   children,
 }: SurfaceProps & { isPressed?: boolean }) {
   const palette = usePalette()
   const sinkDistance = isPressed ? depth - OUTLINE_WIDTH : 0
-  const style = {
+  const shapeStyle = {
     backgroundColor: palette[fillColor],
     borderColor: palette[edgeColor],
     borderWidth: tone ? 0 : OUTLINE_WIDTH,
@@ -37,7 +40,7 @@ export function RaisedSurface({
     minHeight: minHeight && minHeight - sinkDistance,
   }
   return (
-    <View className={className} style={style}>
+    <View className={className} style={[shapeStyle, style]}>
       {children}
     </View>
   )

@@ -1,6 +1,6 @@
 import { Text } from 'react-native'
 import { usePalette, type PaletteColor } from '@/theme/palette'
-import { joinLeadingHyphens, Typography, type TypographyProps } from './Typography'
+import { controlLineBreaks, Typography, type TypographyProps } from './Typography'
 
 type RichTextProps = Omit<TypographyProps, 'children'> & { text: string; boldColor?: PaletteColor }
 
@@ -14,7 +14,7 @@ export function RichText({ text, boldColor = 'text', ...typographyProps }: RichT
           segment
         ) : (
           <Text key={index} className="font-heavy" style={{ color: palette[boldColor] }}>
-            {joinLeadingHyphens(segment)}
+            {controlLineBreaks(segment)}
           </Text>
         ),
       )}

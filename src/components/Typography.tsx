@@ -11,10 +11,12 @@ const SIZE_CLASSES: Record<TextVariant, string> = {
   heading: 'text-heading',
   body: 'text-body',
   small: 'text-small',
+  numeral: 'text-numeral',
   caption: 'text-caption',
 }
 
 const WORD_JOINER = '\u2060'
+const NO_BREAK_SPACE = '\u00a0'
 
 /** Makes a screen reader pronounce the element in Italian. */
 export const ITALIAN_LANGUAGE_PROPS = { accessibilityLanguage: 'it-IT', lang: 'it' }
@@ -27,10 +29,12 @@ export type TypographyProps = TextProps & {
   isItalian?: boolean
 }
 
-/** Keeps an ending such as `-ere` on one line with its hyphen. */
-export function joinLeadingHyphens(children: ReactNode): ReactNode {
+/** Keeps an ending such as `-ere` on one line with its hyphen, and a dash with the word before it. */
+export function controlLineBreaks(children: ReactNode): ReactNode {
   return Children.map(children, (child) =>
-    typeof child === 'string' ? child.replace(/(^|[\s(«])-(?=\S)/g, `$1-${WORD_JOINER}`) : child,
+    typeof child === 'string'
+      ? child.replace(/(^|[\s(«])-(?=\S)/g, `$1-${WORD_JOINER}`).replaceAll(' —', `${NO_BREAK_SPACE}—`)
+      : child,
   )
 }
 
@@ -52,7 +56,7 @@ export function Typography({
       {...(isItalian && ITALIAN_LANGUAGE_PROPS)}
       {...textProps}
     >
-      {joinLeadingHyphens(children)}
+      {controlLineBreaks(children)}
     </Text>
   )
 }

@@ -7,6 +7,7 @@ export function useLayoutMetrics() {
   const { width, height, fontScale } = useWindowDimensions()
   return {
     fontScale,
+    windowHeight: height,
     contentWidth: Math.min(width, MAX_CONTENT_WIDTH) - 2 * PAGE_GUTTER,
     /** A small phone: side-by-side parts get tighter. */
     isNarrow: width / fontScale < 360,

@@ -11,12 +11,13 @@ import { Typography } from '@/components/Typography'
 import { formatDate } from '@/domain/dateText'
 import type { Backup } from '@/stores/storage/backupFile'
 import { useStores, useUserData } from '@/stores/storesContext'
-import { describeProgress, FAILURE_MESSAGES } from './backupMessages'
+import { FAILURE_MESSAGES } from './backupMessages'
+import { ProgressFigures } from './ProgressFigures'
 import { useBackupTransfer } from './useBackupTransfer'
 
 export function BackupScreen() {
   const { actions } = useStores()
-  const progressText = useUserData(describeProgress)
+  const progress = useUserData((data) => data)
   const { result, exportBackup, importBackup, clearResult } = useBackupTransfer()
   const [toastMessage, setToastMessage] = useState<string | null>(null)
 
@@ -36,7 +37,7 @@ export function BackupScreen() {
           </Typography>
         </View>
         <Card title="На этом телефоне">
-          <Typography>{progressText}</Typography>
+          <ProgressFigures progress={progress} />
           <Button label="Сохранить копию" tone="primary" icon="arrow-up-from-bracket" onPress={exportBackup} />
         </Card>
         <Card title="Уже есть копия?">
@@ -48,11 +49,13 @@ export function BackupScreen() {
         <MessageDialog
           isVisible
           title="Заменить прогресс?"
-          message={`Копия от ${formatDate(result.backup.exportedAt, 'fullDate')}. ${describeProgress(result.backup.progress)} Нынешний прогресс удалится.`}
+          message={`Копия от ${formatDate(result.backup.exportedAt, 'fullDate')} заменит весь нынешний прогресс. Вот что в ней:`}
           dismissLabel="Отмена"
           action={{ label: 'Заменить', tone: 'primary', onPress: () => restoreBackup(result.backup) }}
           onDismiss={clearResult}
-        />
+        >
+          <ProgressFigures progress={result.backup.progress} />
+        </MessageDialog>
       )}
       {result && 'error' in result && (
         <MessageDialog

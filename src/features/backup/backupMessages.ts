@@ -1,6 +1,3 @@
-import { course } from '@/content/course'
-import type { LearnerProgress } from '@/domain/learnerProgress'
-import { getTaskTotals } from '@/domain/taskProgress'
 import { MAX_BACKUP_SIZE_MB, type BackupError } from '@/stores/storage/backupFile'
 
 export type BackupFailure = BackupError | 'unreadable' | 'notShared'
@@ -23,13 +20,4 @@ export const FAILURE_MESSAGES: Record<BackupFailure, { title: string; message: s
     title: 'Копия не сохранилась',
     message: 'Проверьте, есть ли на телефоне свободное место, и попробуйте ещё раз.',
   },
-}
-
-export function describeProgress({
-  taskProgress,
-  dailyAnswerCounts,
-}: Pick<LearnerProgress, 'taskProgress' | 'dailyAnswerCounts'>): string {
-  const { attemptedCount, masteredCount } = getTaskTotals(course.taskIds, taskProgress)
-  const dayCount = Object.values(dailyAnswerCounts.countsByDay).filter((answerCount) => answerCount > 0).length
-  return `Пройдено фраз: ${attemptedCount}, освоено: ${masteredCount}, дней занятий: ${dayCount}.`
 }

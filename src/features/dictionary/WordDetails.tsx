@@ -8,7 +8,7 @@ import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 const MAX_EXAMPLE_COUNT = 3
 
 export function WordDetails({ entry }: { entry: DictionaryEntry }) {
-  const { isStacked } = useLayoutMetrics()
+  const { isNarrow } = useLayoutMetrics()
   const speakOnRequest = useSpeakOnRequest()
   const exampleTasks = getExampleTasks(entry).slice(0, MAX_EXAMPLE_COUNT)
 
@@ -20,7 +20,7 @@ export function WordDetails({ entry }: { entry: DictionaryEntry }) {
             key={form}
             role="button"
             accessibilityHint="Прослушать"
-            className={`grow rounded-xl bg-background px-2.5 py-1.5 active:opacity-60 ${isStacked ? 'basis-full' : 'basis-2/5'}`}
+            className={`grow rounded-xl bg-background px-2.5 py-1.5 active:opacity-60 ${isNarrow ? 'basis-full' : 'basis-2/5'}`}
             onPress={() => speakOnRequest(form)}
           >
             <Typography isHeavy isItalian>

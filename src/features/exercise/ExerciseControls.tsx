@@ -8,7 +8,7 @@ import { useExercise, useSetting, useVoiceInput } from '@/stores/storesContext'
 import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 import { MicrophoneButton } from './MicrophoneButton'
 import { useSession } from './useSession'
-import { LiveTranscript, VoiceInputNotice } from './VoiceInputFeedback'
+import { LiveTranscript } from './VoiceInputFeedback'
 
 function useHasPicks(): boolean {
   return useSession((session) => session.picks.length > 0)
@@ -51,8 +51,7 @@ function UndoButton() {
 export function ExerciseControls() {
   const { isShort } = useLayoutMetrics()
   return (
-    <View className={`${COLUMN_CLASSES} gap-2 pt-1`} style={{ paddingBottom: useBottomPadding() }}>
-      <VoiceInputNotice />
+    <View className={`${COLUMN_CLASSES} pt-1`} style={{ paddingBottom: useBottomPadding() }}>
       {isShort ? (
         <DoubleTapGuard className="flex-row items-end gap-2">
           <MicrophoneButton isWide={false} />

@@ -1,3 +1,4 @@
+import { useDoubleTapDetector } from '@/components/doubleTap'
 import { Icon } from '@/components/Icon'
 import { Motion } from '@/components/Motion'
 import { RaisedPressable } from '@/components/RaisedSurface'
@@ -16,6 +17,7 @@ const APPEARANCES = {
 
 export function MicrophoneButton({ isWide }: { isWide: boolean }) {
   const toggleListening = useVoiceInput((state) => state.toggleListening)
+  const isDoubleTap = useDoubleTapDetector()
   const appearanceName = useVoiceInput(({ status, permission }) => {
     if (status.type === 'listening') return 'listening'
     return permission === 'granted' || permission === 'undetermined' ? 'ready' : 'refused'
@@ -30,7 +32,9 @@ export function MicrophoneButton({ isWide }: { isWide: boolean }) {
         minHeight: 56,
         className: `items-center justify-center rounded-card ${isWide ? 'w-24' : 'w-16'}`,
       }}
-      onPress={toggleListening}
+      onPress={() => {
+        if (!isDoubleTap()) void toggleListening()
+      }}
     >
       <Motion effect={appearanceName === 'listening' ? 'pulse' : undefined}>
         <Icon name={icon} size={22} color={color} />

@@ -8,6 +8,7 @@ import { useVoiceInput } from '@/stores/storesContext'
 import type { Tone } from '@/theme/palette'
 import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 import { SpokenPrompt } from './SpokenPrompt'
+import { useTaskLayout } from './taskLayout'
 
 const FORM_BADGES: Record<SentenceForm, { label: string; tone: Tone }> = {
   affirmative: { label: 'утверждение', tone: 'primary' },
@@ -23,17 +24,19 @@ function getMood(result: TaskResult | undefined, isListening: boolean): MascotMo
 type TaskPromptProps = { task: Task; result: TaskResult | undefined; isByEar: boolean }
 
 export function TaskPrompt({ task, result, isByEar }: TaskPromptProps) {
-  const { isNarrow, isShort, isStacked } = useLayoutMetrics()
+  const { isNarrow, isStacked } = useLayoutMetrics()
+  const { isRoomy, mascotSize } = useTaskLayout()
   const isListening = useVoiceInput((state) => state.status.type === 'listening')
-  const isCompact = isNarrow || isShort
+  const isCompact = isNarrow || !isRoomy
+  const hasMascot = mascotSize > 0 && !isStacked
 
   return (
     <View className="flex-row items-center gap-3">
-      {!isStacked && <Mascot mood={getMood(result, isListening)} size={isCompact ? 48 : 84} />}
+      {hasMascot && <Mascot mood={getMood(result, isListening)} size={mascotSize} />}
       <View
         className={`flex-1 items-start justify-center gap-1 rounded-card border-2 border-outline bg-surface ${isCompact ? 'px-3 py-2' : 'p-4'}`}
       >
-        {!isStacked && (
+        {hasMascot && (
           <View className="absolute -left-2 h-3.5 w-3.5 rotate-45 border-b-2 border-l-2 border-outline bg-surface" />
         )}
         <Badge {...FORM_BADGES[task.form]} />

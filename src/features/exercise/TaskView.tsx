@@ -2,10 +2,10 @@ import { useRef, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { COLUMN_CLASSES } from '@/components/Screen'
 import type { Task } from '@/domain/course'
-import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 import { ExerciseControls } from './ExerciseControls'
 import { FirstTaskHint } from './FirstTaskHint'
 import { ResultPanel } from './result/ResultPanel'
+import { TaskLayoutContext, useChosenTaskLayout } from './taskLayout'
 import { TaskPrompt } from './TaskPrompt'
 import { AnswerStrip } from './tiles/AnswerStrip'
 import { GlossBubble, type GlossRequest } from './tiles/GlossBubble'
@@ -13,6 +13,7 @@ import { PoolCover } from './tiles/PoolCover'
 import { TilePool } from './tiles/TilePool'
 import { TileTravelScope } from './tiles/TileTravel'
 import { useSession } from './useSession'
+import { VoiceInputNotice } from './VoiceInputFeedback'
 
 type TaskViewProps = {
   task: Task
@@ -25,7 +26,7 @@ type TaskViewProps = {
 }
 
 export function TaskView({ task, sessionId, isByEar, isCovered, onOpenRule }: TaskViewProps) {
-  const { isShort } = useLayoutMetrics()
+  const layout = useChosenTaskLayout(task)
   const scrollRef = useRef<ScrollView>(null)
   const [glossRequest, setGlossRequest] = useState<GlossRequest | null>(null)
   const result = useSession((session) => session.results[session.index])
@@ -35,16 +36,17 @@ export function TaskView({ task, sessionId, isByEar, isCovered, onOpenRule }: Ta
   }
 
   return (
-    <>
+    <TaskLayoutContext value={layout}>
       {/* On a small screen the result leaves little room, and the marked strip is the part to keep in view. */}
       <ScrollView ref={scrollRef} className="flex-1" contentContainerClassName="grow" onLayout={revealStrip}>
-        <View className={`${COLUMN_CLASSES} grow pb-2 ${isShort ? 'gap-2' : 'gap-5 pt-4'}`}>
+        <View className={`${COLUMN_CLASSES} grow pb-2 ${layout.isRoomy ? 'gap-5 pt-4' : 'gap-2'}`}>
           <TaskPrompt task={task} result={result} isByEar={isByEar} />
           <TileTravelScope>
             <AnswerStrip task={task} result={result} onRequestGloss={setGlossRequest} />
             {!result && (
               <View className="grow justify-end gap-3">
                 <FirstTaskHint />
+                <VoiceInputNotice />
                 <View>
                   <GlossBubble request={glossRequest} onExpire={setGlossRequest} />
                   <PoolCover>
@@ -61,6 +63,6 @@ export function TaskView({ task, sessionId, isByEar, isCovered, onOpenRule }: Ta
       ) : (
         <ExerciseControls />
       )}
-    </>
+    </TaskLayoutContext>
   )
 }

@@ -18,7 +18,7 @@ const ERROR_MESSAGES = {
 type FeedbackFieldProps = { text: string; isSubmitted: boolean; onChange: (text: string) => void }
 
 export function FeedbackField({ text, isSubmitted, onChange }: FeedbackFieldProps) {
-  const { isShort } = useLayoutMetrics()
+  const { windowHeight } = useLayoutMetrics()
   const lengthError = findLengthError(text)
   const errorMessage = lengthError && (isSubmitted || lengthError === 'tooLong') ? ERROR_MESSAGES[lengthError] : null
 
@@ -33,7 +33,7 @@ export function FeedbackField({ text, isSubmitted, onChange }: FeedbackFieldProp
         error={errorMessage !== null}
         maxLength={MAX_DRAFT_LENGTH}
         // A fixed height keeps the whole field above the keyboard; a long text scrolls inside it.
-        style={{ height: isShort ? 96 : 168 }}
+        style={{ height: Math.min(Math.round(windowHeight / 6), 200) }}
         contentStyle={{ paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' }}
         onChangeText={onChange}
       />

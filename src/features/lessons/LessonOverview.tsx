@@ -38,7 +38,7 @@ export function LessonOverview({ lesson }: { lesson: Lesson }) {
       <Typography variant="small" color="textSubtle">
         {masteredCount === taskCount
           ? 'Урок освоен целиком. Complimenti!'
-          : `Фраза освоена, когда вы собрали её верно ${MASTERY_STREAK} раза подряд.`}
+          : `Фраза освоена, когда вы собрали её верно ${MASTERY_STREAK}\u00a0раза подряд.`}
       </Typography>
     </Card>
   )

@@ -6,12 +6,12 @@ import { RichText } from '@/components/RichText'
 import { Screen, ScreenFooter, ScrollContent } from '@/components/Screen'
 import { StackHeader } from '@/components/ScreenHeader'
 import type { Lesson } from '@/domain/course'
-import { RuleContent } from '@/features/rules'
 import { useFocusedUserData } from '@/stores/useFocusedUserData'
 import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 import { LessonMenu } from './LessonMenu'
 import { LessonOverview } from './LessonOverview'
 import { LessonRoute } from './LessonRoute'
+import { RuleList } from './RuleList'
 import { useLessonActions } from './useLessonActions'
 
 function StartButtons({ lessonId }: { lessonId: number }) {
@@ -36,12 +36,8 @@ function LessonDetails({ lesson }: { lesson: Lesson }) {
         <Card title="Как это работает">
           <RichText text={lesson.noteRu} />
         </Card>
+        <RuleList rules={lesson.rules} />
         <LessonMenu lesson={lesson} />
-        {lesson.rules.map((rule, index) => (
-          <Card key={rule.id} title={`${index + 1}. ${rule.titleRu}`}>
-            <RuleContent rule={rule} />
-          </Card>
-        ))}
       </ScrollContent>
       <ScreenFooter>
         <DoubleTapGuard>

@@ -34,7 +34,7 @@ function Day({ date, dailyActivity: { today, activity, answerTarget } }: { date:
       className="flex-1 items-center"
     >
       <View className={`h-9 w-9 items-center justify-center rounded-full border-2 ${classes}`}>
-        <Typography isHeavy variant="small" color={color} maxFontSizeMultiplier={1.4}>
+        <Typography variant="numeral" color={color}>
           {date.getDate()}
         </Typography>
       </View>

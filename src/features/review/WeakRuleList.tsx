@@ -16,7 +16,7 @@ export function WeakRuleList({ taskProgress }: { taskProgress: TaskProgressMap }
         <Row
           icon="thumbs-up"
           title="Пока таких нет"
-          description="Правило попадёт сюда, если после пяти ответов верных окажется меньше 80%"
+          description="Здесь появятся правила, где из пяти и более ответов верных меньше 80%"
         />
       )}
       {weakRules.map(({ ruleId, lessonId, accuracyPercent }) => {

@@ -1,7 +1,8 @@
 import Constants from 'expo-constants'
+import { router } from 'expo-router'
 import { MascotMessage } from '@/components/MascotMessage'
 import { RowGroup } from '@/components/RowGroup'
-import { Row } from '@/components/Rows'
+import { ActionRow, Row } from '@/components/Rows'
 import { Screen, ScrollContent } from '@/components/Screen'
 import { StackHeader } from '@/components/ScreenHeader'
 
@@ -31,8 +32,9 @@ export function AboutScreen() {
           <Row
             icon="book-open"
             title="Курс"
-            description="Уроки написаны и проверены языковыми моделями. Носители языка их ещё не читали. Нашли ошибку — напишите нам."
+            description="Уроки написаны и проверены языковыми моделями. Носители языка их ещё не читали."
           />
+          <ActionRow icon="envelope" title="Сообщить об ошибке" onPress={() => router.navigate('/feedback')} />
         </RowGroup>
         <RowGroup label="Лицензии">
           {CREDITS.map((credit) => (

@@ -5,8 +5,7 @@ import { useStores } from '@/stores/storesContext'
 
 function DismissibleWarning() {
   const [isDismissed, setIsDismissed] = useState(false)
-  const message =
-    'Прогресс не сохраняется. Освободите место на телефоне и не закрывайте приложение: мы попробуем снова.'
+  const message = 'Прогресс не сохраняется. Освободите место на телефоне.'
   return <Toast isPersistent message={isDismissed ? null : message} onDismiss={() => setIsDismissed(true)} />
 }
 

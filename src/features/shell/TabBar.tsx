@@ -32,9 +32,9 @@ function TabButton({ label, icon, count, isSelected, onPress }: TabButtonProps) 
       >
         <Icon name={icon} size={19} color={color} />
         {count > 0 && (
-          <View className="absolute -top-1 left-8 min-w-5 items-center rounded-full bg-accent px-1.5 py-0.5">
-            <Typography variant="caption" color="onFill" maxFontSizeMultiplier={1} numberOfLines={1}>
-              {Math.min(count, MAX_SHOWN_COUNT)}
+          <View className="absolute -right-1 -top-1 min-w-5 items-center rounded-full bg-accent px-1.5 py-px">
+            <Typography variant="numeral" color="onFill" numberOfLines={1}>
+              {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
             </Typography>
           </View>
         )}

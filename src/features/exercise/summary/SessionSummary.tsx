@@ -44,9 +44,9 @@ export function SessionSummary({ exercise: { source, session, milestones } }: { 
         </View>
         <FigureRow
           figures={[
-            source.type === 'listening'
-              ? { tone: 'primary', label: 'на слух', value: `${scorePercent}%` }
-              : { tone: 'primary', label: 'освоено', value: `+${milestones.masteredCount}` },
+            milestones.masteredCount > 0
+              ? { tone: 'primary', label: 'освоено', value: `+${milestones.masteredCount}` }
+              : { tone: 'primary', label: 'верно', value: `${scorePercent}%` },
             { tone: 'accent', label: 'цель дня', value: `${answerCount} / ${answerTarget}` },
             { tone: 'reward', label: getStreakLabel(dayStreak), value: dayStreak },
           ]}

@@ -9,9 +9,11 @@ import { course } from '@/content/course'
 import type { SessionSource } from '@/domain/session'
 import { planSession } from '@/domain/sessionPlan'
 import { useStores } from '@/stores/storesContext'
+import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 
 export function SummaryButtons({ source }: { source: SessionSource }) {
   const { exerciseStore, userDataStore, services } = useStores()
+  const { isShort, isStacked } = useLayoutMetrics()
   const closeScreen = useCloseScreen()
   const [hasMoreTasks] = useState(() => {
     const context = { course, progress: userDataStore.getState(), now: services.clock.getCurrentTime(), seed: '' }
@@ -20,14 +22,24 @@ export function SummaryButtons({ source }: { source: SessionSource }) {
 
   return (
     <View className={`${COLUMN_CLASSES} pt-2`} style={{ paddingBottom: useBottomPadding() }}>
-      <DoubleTapGuard className="gap-2">
+      <DoubleTapGuard className={isShort && !isStacked ? 'flex-row-reverse gap-2' : 'gap-2'}>
         {hasMoreTasks && (
-          <Button label="Ещё раз" tone="primary" onPress={() => exerciseStore.getState().start(source)} />
+          <Button
+            className="grow"
+            label="Ещё раз"
+            tone="primary"
+            onPress={() => exerciseStore.getState().start(source)}
+          />
         )}
         {source.type === 'lesson' ? (
-          <Button label="К урокам" onPress={() => router.dismissTo('/')} />
+          <Button className="grow" label="К урокам" onPress={() => router.dismissTo('/')} />
         ) : (
-          <Button label="К повторению" tone={hasMoreTasks ? undefined : 'primary'} onPress={closeScreen} />
+          <Button
+            className="grow"
+            label="К повторению"
+            tone={hasMoreTasks ? undefined : 'primary'}
+            onPress={closeScreen}
+          />
         )}
       </DoubleTapGuard>
     </View>

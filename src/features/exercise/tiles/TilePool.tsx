@@ -2,7 +2,7 @@ import { useMemo } from 'react'
 import { View } from 'react-native'
 import type { Task } from '@/domain/course'
 import { createTilePool, type Tile } from '@/domain/tiles'
-import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
+import { useTaskLayout } from '../taskLayout'
 import { useSession } from '../useSession'
 import type { GlossRequest } from './GlossBubble'
 import { usePickTile } from './usePickTile'
@@ -25,14 +25,10 @@ function PoolTile({ task, tile, onRequestGloss }: GlossProps & { task: Task; til
 }
 
 export function TilePool({ task, sessionId, onRequestGloss }: GlossProps & { task: Task; sessionId: string }) {
-  const { isShort } = useLayoutMetrics()
+  const { gap } = useTaskLayout()
   const tiles = useMemo(() => createTilePool(task, sessionId), [task, sessionId])
   return (
-    <View
-      role="group"
-      aria-label="Слова для ответа"
-      className={`flex-row flex-wrap justify-center ${isShort ? 'gap-1.5' : 'gap-x-2.5 gap-y-3'}`}
-    >
+    <View role="group" aria-label="Слова для ответа" className="flex-row flex-wrap justify-center" style={{ gap }}>
       {tiles.map((tile) => (
         <PoolTile key={tile.id} task={task} tile={tile} onRequestGloss={onRequestGloss} />
       ))}

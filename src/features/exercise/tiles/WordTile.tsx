@@ -4,11 +4,9 @@ import { Motion } from '@/components/Motion'
 import { RaisedSurface } from '@/components/RaisedSurface'
 import { ITALIAN_LANGUAGE_PROPS, Typography } from '@/components/Typography'
 import type { Tile } from '@/domain/tiles'
-import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
+import { useTaskLayout } from '../taskLayout'
 import type { GlossRequest } from './GlossBubble'
 import { TileTravel } from './TileTravel'
-
-export const TILE_HEIGHT = 52
 
 const FACE_COLORS = {
   movable: { fillColor: 'surface', edgeColor: 'outline', textColor: 'text' },
@@ -21,16 +19,17 @@ const FACE_COLORS = {
 export type TileState = keyof typeof FACE_COLORS | 'vacant'
 
 function TileFace({ word, state, isPressed }: { word: string; state: keyof typeof FACE_COLORS; isPressed: boolean }) {
-  const { isNarrow } = useLayoutMetrics()
+  const { textVariant, tileHeight, tilePadding } = useTaskLayout()
   const { textColor, ...surfaceColors } = FACE_COLORS[state]
   return (
     <RaisedSurface
       {...surfaceColors}
       isPressed={isPressed}
-      minHeight={TILE_HEIGHT}
-      className={`min-w-[52px] items-center justify-center rounded-2xl ${isNarrow ? 'px-2' : 'px-3.5'}`}
+      minHeight={tileHeight}
+      style={{ minWidth: tileHeight, paddingHorizontal: tilePadding }}
+      className="items-center justify-center rounded-2xl"
     >
-      <Typography variant="tile" color={textColor} className={state === 'wrong' ? 'line-through' : ''}>
+      <Typography isHeavy variant={textVariant} color={textColor} className={state === 'wrong' ? 'line-through' : ''}>
         {word}
       </Typography>
     </RaisedSurface>

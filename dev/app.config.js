@@ -1,0 +1,3 @@
+const { name, slug, version, userInterfaceStyle } = require('../app.json').expo
+
+module.exports = { name, slug, version, userInterfaceStyle, platforms: ['web'], web: { output: 'single', lang: 'ru' } }

@@ -1,0 +1,28 @@
+import { buildTask } from '@test/builders'
+import { chooseTaskLayout } from './taskLayout'
+
+const shortTask = buildTask()
+const longTask = buildTask({
+  answer: 'ho comprato il biglietto ma non ho trovato il passaporto',
+  distractors: 'o se perché',
+})
+const tallPhone = { width: 358, height: 555, fontScale: 1 }
+const smallPhone = { width: 288, height: 408, fontScale: 1 }
+
+describe('chooseTaskLayout', () => {
+  it('is roomy for a short task on a tall phone', () => {
+    expect(chooseTaskLayout(shortTask, tallPhone).isRoomy).toBe(true)
+  })
+
+  it('is tighter for a long task on the same phone', () => {
+    expect(chooseTaskLayout(longTask, tallPhone).isRoomy).toBe(false)
+  })
+
+  it('keeps the minimum touch target for a long task on a small phone', () => {
+    expect(chooseTaskLayout(longTask, smallPhone).tileHeight).toBe(48)
+  })
+
+  it('reserves a strip row for each row of the answer', () => {
+    expect(chooseTaskLayout(longTask, smallPhone).stripRowCount).toBe(3)
+  })
+})
