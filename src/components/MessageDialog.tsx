@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import type { Tone } from '@/theme/palette'
 import { Button } from './Button'
 import { DoubleTapGuard } from './DoubleTapGuard'
@@ -33,21 +33,19 @@ export function MessageDialog({
   )
 
   return (
-    <Overlay isVisible={isVisible} maxWidth={400} style={{ paddingHorizontal: 20 }} onDismiss={onDismiss}>
-      <View role="dialog" aria-label={messageProps.title} className="shrink">
-        <RaisedSurface className="shrink overflow-hidden rounded-sheet">
-          <ScrollView>
-            <DoubleTapGuard className="p-5">
-              <MascotMessage {...messageProps}>
-                {children}
-                {action?.tone && actionButton}
-                <Button label={dismissLabel} tone={action?.tone ? undefined : 'primary'} onPress={onDismiss} />
-                {!action?.tone && actionButton}
-              </MascotMessage>
-            </DoubleTapGuard>
-          </ScrollView>
-        </RaisedSurface>
-      </View>
+    <Overlay isVisible={isVisible} title={messageProps.title} placement="center" onDismiss={onDismiss}>
+      <RaisedSurface className="shrink overflow-hidden rounded-sheet">
+        <ScrollView>
+          <DoubleTapGuard className="p-5">
+            <MascotMessage {...messageProps}>
+              {children}
+              {action?.tone && actionButton}
+              <Button label={dismissLabel} tone={action?.tone ? undefined : 'primary'} onPress={onDismiss} />
+              {!action?.tone && actionButton}
+            </MascotMessage>
+          </DoubleTapGuard>
+        </ScrollView>
+      </RaisedSurface>
     </Overlay>
   )
 }

@@ -4,6 +4,7 @@ import { usePalette, type Tone } from '@/theme/palette'
 import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 import { Icon } from './Icon'
 import { Typography } from './Typography'
+import { useAnnouncement } from './useAnnouncement'
 
 type NoticeCardProps = PropsWithChildren<{ tone: Tone; icon: string; message: string; onDismiss?: () => void }>
 
@@ -11,6 +12,7 @@ type NoticeCardProps = PropsWithChildren<{ tone: Tone; icon: string; message: st
 export function NoticeCard({ tone, icon, message, onDismiss, children }: NoticeCardProps) {
   const backgroundColor = usePalette()[`${tone}Tint`]
   const { isStacked } = useLayoutMetrics()
+  useAnnouncement(message)
   return (
     <View className="flex-row rounded-2xl" style={{ backgroundColor }}>
       {!isStacked && (

@@ -1,5 +1,6 @@
 import { Text } from 'react-native'
 import { usePalette, type PaletteColor } from '@/theme/palette'
+import { FONT_FAMILIES } from '@/theme/typography'
 import { controlLineBreaks, Typography, type TypographyProps } from './Typography'
 
 type RichTextProps = Omit<TypographyProps, 'children'> & { text: string; boldColor?: PaletteColor }
@@ -13,7 +14,7 @@ export function RichText({ text, boldColor = 'text', ...typographyProps }: RichT
         index % 2 === 0 ? (
           segment
         ) : (
-          <Text key={index} className="font-heavy" style={{ color: palette[boldColor] }}>
+          <Text key={index} style={{ fontFamily: FONT_FAMILIES.heavy, color: palette[boldColor] }}>
             {controlLineBreaks(segment)}
           </Text>
         ),

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react'
-import { ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 /** Centers content on a tablet and adds the page gutter. */
@@ -16,6 +16,15 @@ export function Screen({ children }: PropsWithChildren) {
     <View className="flex-1 bg-background" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
       {children}
     </View>
+  )
+}
+
+/** Android is edge-to-edge, so the keyboard does not resize the window on either platform. */
+export function KeyboardScreen({ children }: PropsWithChildren) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <Screen>{children}</Screen>
+    </KeyboardAvoidingView>
   )
 }
 

@@ -5,17 +5,12 @@ import { Overlay, type OverlayProps } from './Overlay'
 import { useBottomPadding } from './Screen'
 import { Typography } from './Typography'
 
-export function Sheet({ isVisible, onDismiss, title, children }: OverlayProps & { title: string }) {
+export function Sheet({ isVisible, onDismiss, title, children }: OverlayProps) {
   const paddingBottom = useBottomPadding()
   return (
-    <Overlay
-      isVisible={isVisible}
-      maxWidth={560}
-      style={{ justifyContent: 'flex-end', marginBottom: 0 }}
-      onDismiss={onDismiss}
-    >
+    <Overlay isVisible={isVisible} title={title} placement="bottom" onDismiss={onDismiss}>
       <Motion effect="slideUp" style={{ flexShrink: 1 }}>
-        <View role="dialog" aria-label={title} className="shrink rounded-t-sheet bg-surface">
+        <View className="shrink rounded-t-sheet bg-surface">
           <View className="flex-row items-center gap-3 px-5 pb-3 pt-5">
             <Typography role="heading" variant="tile" className="flex-1">
               {title}

@@ -1,15 +1,18 @@
-import { TextInput, type TextInputProps } from 'react-native-paper'
+import { TextInput, useTheme, type TextInputProps } from 'react-native-paper'
 import { usePalette } from '@/theme/palette'
-import { TYPE_SCALE } from '@/theme/typography'
+import { getTextSize } from '@/theme/typography'
+import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 
 export function TextField({ style, ...inputProps }: Omit<TextInputProps, 'theme'>) {
   const palette = usePalette()
+  const { fontSize } = getTextSize('body', useLayoutMetrics().fontScale)
   return (
     <TextInput
       mode="outlined"
-      maxFontSizeMultiplier={TYPE_SCALE.body.maxScale}
+      allowFontScaling={false}
+      keyboardAppearance={useTheme().dark ? 'dark' : 'light'}
       outlineStyle={{ borderRadius: 20, borderWidth: 2 }}
-      style={[{ backgroundColor: palette.surface }, style]}
+      style={[{ backgroundColor: palette.surface, fontSize }, style]}
       {...inputProps}
     />
   )

@@ -1,6 +1,9 @@
+import { Platform } from 'react-native'
 import { Portal, Snackbar } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 import { Typography } from './Typography'
+import { useAnnouncement } from './useAnnouncement'
 
 const DURATION_MS = 4000
 
@@ -14,6 +17,10 @@ type ToastProps = {
 /** Shows at the top, where neither the keyboard nor a footer covers it. */
 export function Toast({ message, onDismiss, isPersistent = false }: ToastProps) {
   const { top } = useSafeAreaInsets()
+  const { contentWidth } = useLayoutMetrics()
+  // Snackbar's live region works only on Android.
+  useAnnouncement(Platform.OS === 'ios' ? message : null)
+
   if (message === null) return null
   return (
     <Portal>
@@ -23,8 +30,8 @@ export function Toast({ message, onDismiss, isPersistent = false }: ToastProps) 
         duration={isPersistent ? Infinity : DURATION_MS}
         action={isPersistent ? { label: 'Понятно' } : undefined}
         elevation={0}
-        wrapperStyle={{ top: top + 56, bottom: 'auto', alignItems: 'center', paddingHorizontal: 16 }}
-        style={{ width: '100%', maxWidth: 528, borderRadius: 16 }}
+        wrapperStyle={{ top: top + 56, bottom: 'auto', alignItems: 'center' }}
+        style={{ width: contentWidth, borderRadius: 16 }}
         onDismiss={onDismiss}
       >
         <Typography isHeavy variant="small" color="surface">

@@ -1,19 +1,8 @@
 import { Children, type ReactNode } from 'react'
 import { Text, type TextProps } from 'react-native'
 import { usePalette, type PaletteColor } from '@/theme/palette'
-import { TYPE_SCALE, type TextVariant } from '@/theme/typography'
-
-const SIZE_CLASSES: Record<TextVariant, string> = {
-  score: 'text-score',
-  display: 'text-display',
-  title: 'text-title',
-  tile: 'text-tile',
-  heading: 'text-heading',
-  body: 'text-body',
-  small: 'text-small',
-  numeral: 'text-numeral',
-  caption: 'text-caption',
-}
+import { FONT_FAMILIES, getTextSize, type TextVariant } from '@/theme/typography'
+import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 
 const WORD_JOINER = '\u2060'
 const NO_BREAK_SPACE = '\u00a0'
@@ -21,7 +10,7 @@ const NO_BREAK_SPACE = '\u00a0'
 /** Makes a screen reader pronounce the element in Italian. */
 export const ITALIAN_LANGUAGE_PROPS = { accessibilityLanguage: 'it-IT', lang: 'it' }
 
-export type TypographyProps = TextProps & {
+export type TypographyProps = Omit<TextProps, 'style'> & {
   variant?: TextVariant
   color?: PaletteColor
   /** Defaults to true, except for `body` and `small`. */
@@ -43,16 +32,15 @@ export function Typography({
   color = 'text',
   isHeavy = variant !== 'body' && variant !== 'small',
   isItalian = false,
-  className = '',
   children,
   ...textProps
 }: TypographyProps) {
   const palette = usePalette()
+  const textSize = getTextSize(variant, useLayoutMetrics().fontScale)
   return (
     <Text
-      className={`${SIZE_CLASSES[variant]} ${isHeavy ? 'font-heavy' : 'font-regular'} ${className}`}
-      style={{ color: palette[color] }}
-      maxFontSizeMultiplier={TYPE_SCALE[variant].maxScale}
+      allowFontScaling={false}
+      style={{ ...textSize, fontFamily: FONT_FAMILIES[isHeavy ? 'heavy' : 'regular'], color: palette[color] }}
       {...(isItalian && ITALIAN_LANGUAGE_PROPS)}
       {...textProps}
     >

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 
-export const DOUBLE_TAP_INTERVAL_MS = 300
+const DOUBLE_TAP_INTERVAL_MS = 300
 
 /** Returns true from the moment `isVisible` turns true until the second half of a double tap can no longer come. */
 export function useHasJustAppeared(isVisible: boolean): boolean {

@@ -4,11 +4,12 @@ import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { vars } from 'nativewind'
 import { useEffect, useMemo, type PropsWithChildren } from 'react'
-import { Platform, useColorScheme, View } from 'react-native'
+import { Platform, useColorScheme, useWindowDimensions, View } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 import type { ThemeChoice } from '@/domain/settings'
 import { PaletteContext, PALETTES, type PaletteName } from './palette'
 import { createPaperTheme } from './paperTheme'
+import { createLayoutMetrics, LayoutMetricsContext } from './useLayoutMetrics'
 
 function createThemes(paletteName: PaletteName) {
   const palette = PALETTES[paletteName]
@@ -35,6 +36,9 @@ export function ThemeRoot({ choice, children }: PropsWithChildren<{ choice: Them
     [paletteName],
   )
 
+  const dimensions = useWindowDimensions()
+  const layoutMetrics = useMemo(() => createLayoutMetrics(dimensions), [dimensions])
+
   useEffect(() => {
     // The window's own background shows during transitions and behind the keyboard.
     void setBackgroundColorAsync(palette.background)
@@ -47,7 +51,9 @@ export function ThemeRoot({ choice, children }: PropsWithChildren<{ choice: Them
         <StatusBar style={isDark ? 'light' : 'dark'} />
         {Platform.OS === 'android' && <NavigationBar style={isDark ? 'light' : 'dark'} />}
         <ThemeProvider value={navigationTheme}>
-          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+          <LayoutMetricsContext value={layoutMetrics}>
+            <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+          </LayoutMetricsContext>
         </ThemeProvider>
       </View>
     </PaletteContext>

@@ -1,6 +1,6 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper'
 import type { Palette } from './palette'
-import { REGULAR_FONT_FAMILY } from './typography'
+import { FONT_FAMILIES } from './typography'
 
 const BACKDROP_COLOR = 'rgba(10, 16, 28, 0.6)'
 
@@ -9,7 +9,7 @@ export function createPaperTheme(palette: Palette, isDark: boolean): MD3Theme {
   const { surface } = palette
   return {
     ...baseTheme,
-    fonts: configureFonts({ config: { fontFamily: REGULAR_FONT_FAMILY, fontWeight: 'normal', letterSpacing: 0 } }),
+    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
       ...baseTheme.colors,
       primary: palette.accentBorder,

@@ -1,5 +1,5 @@
 import { buildTask } from '@test/builders'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { matchTranscript } from './matchTranscript'
 
 describe('word matching', () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { ChoiceChips } from '@/components/ChoiceChips'
 import { MascotMessage } from '@/components/MascotMessage'
-import { COLUMN_CLASSES, Screen, ScrollContent } from '@/components/Screen'
+import { COLUMN_CLASSES, KeyboardScreen, ScrollContent } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
 import { useFocusedUserData } from '@/stores/useFocusedUserData'
 import { SearchField } from './SearchField'
@@ -55,7 +55,7 @@ export function DictionaryScreen() {
   const sections = useMemo(() => getWordSections(query, filter, taskProgress), [query, filter, taskProgress])
 
   return (
-    <Screen>
+    <KeyboardScreen>
       <TabHeader title="Словарь" />
       <View className={`${COLUMN_CLASSES} gap-2 py-1`}>
         <SearchField query={query} onChange={setQuery} />
@@ -81,6 +81,6 @@ export function DictionaryScreen() {
           </View>
         </ScrollContent>
       )}
-    </Screen>
+    </KeyboardScreen>
   )
 }

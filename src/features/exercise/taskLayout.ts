@@ -2,7 +2,7 @@ import { createContext, use, useMemo } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Task } from '@/domain/course'
 import { createTiles, getWords } from '@/domain/tiles'
-import { TYPE_SCALE } from '@/theme/typography'
+import { getTextSize } from '@/theme/typography'
 import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 
 /** Sizes in px. `promptHeight` is the room that a prompt of two lines takes, with the gaps around it. */
@@ -52,8 +52,7 @@ export type TaskLayout = Density & {
 type Viewport = { width: number; height: number; fontScale: number }
 
 function estimateRowCount(words: readonly string[], density: Density, { width, fontScale }: Viewport): number {
-  const { fontSize, maxScale } = TYPE_SCALE[density.textVariant]
-  const characterWidth = CHARACTER_WIDTH * fontSize * Math.min(fontScale, maxScale)
+  const characterWidth = CHARACTER_WIDTH * getTextSize(density.textVariant, fontScale).fontSize
   let rowCount = 1
   let rowWidth = 0
   for (const word of words) {

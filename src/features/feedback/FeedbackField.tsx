@@ -2,6 +2,7 @@ import { View } from 'react-native'
 import { GroupLabel } from '@/components/RowGroup'
 import { TextField } from '@/components/TextField'
 import { Typography } from '@/components/Typography'
+import { useAnnouncement } from '@/components/useAnnouncement'
 import { findLengthError, getFeedbackLength, MAX_FEEDBACK_LENGTH, MIN_FEEDBACK_LENGTH } from '@/domain/feedback'
 import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 
@@ -21,6 +22,7 @@ export function FeedbackField({ text, isSubmitted, onChange }: FeedbackFieldProp
   const { windowHeight } = useLayoutMetrics()
   const lengthError = findLengthError(text)
   const errorMessage = lengthError && (isSubmitted || lengthError === 'tooLong') ? ERROR_MESSAGES[lengthError] : null
+  useAnnouncement(errorMessage)
 
   return (
     <View className="gap-2">

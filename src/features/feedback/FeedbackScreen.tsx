@@ -1,11 +1,11 @@
 import { useState } from 'react'
-import { Keyboard, KeyboardAvoidingView, View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { ChoiceChips } from '@/components/ChoiceChips'
 import { DoubleTapGuard } from '@/components/DoubleTapGuard'
 import { NoticeCard } from '@/components/NoticeCard'
 import { GroupLabel } from '@/components/RowGroup'
-import { Screen, ScreenFooter, ScrollContent } from '@/components/Screen'
+import { KeyboardScreen, ScreenFooter, ScrollContent } from '@/components/Screen'
 import { StackHeader } from '@/components/ScreenHeader'
 import { TextButton } from '@/components/TextButton'
 import { Toast } from '@/components/Toast'
@@ -55,38 +55,35 @@ export function FeedbackScreen() {
   }
 
   return (
-    // Android is edge-to-edge, so the keyboard does not resize the window there either.
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <Screen>
-        <StackHeader title="Написать авторам" />
-        <ScrollContent isAboveBar>
-          <FeedbackField text={draft.text} isSubmitted={isSubmitted} onChange={(text) => changeDraft({ text })} />
-          {outcome && (
-            <NoticeCard
-              tone={outcome === 'failed' ? 'error' : 'accent'}
-              icon="envelope"
-              message={OUTCOME_MESSAGES[outcome]}
-            >
-              {outcome === 'opened' && <TextButton label="Удалить черновик" className="-mb-3" onPress={deleteDraft} />}
-            </NoticeCard>
-          )}
-          <View className="gap-1">
-            <GroupLabel label="Номер урока, если речь о нём" />
-            <ChoiceChips
-              label="Номер урока"
-              options={LESSON_OPTIONS}
-              selectedValue={draft.lessonId}
-              onSelect={(lessonId) => changeDraft({ lessonId })}
-            />
-          </View>
-        </ScrollContent>
-        <ScreenFooter>
-          <DoubleTapGuard>
-            <Button label="Отправить" tone="primary" icon="paper-plane" onPress={() => runExclusively(submitDraft)} />
-          </DoubleTapGuard>
-        </ScreenFooter>
-        <Toast message={toastMessage} onDismiss={() => setToastMessage(null)} />
-      </Screen>
-    </KeyboardAvoidingView>
+    <KeyboardScreen>
+      <StackHeader title="Написать авторам" />
+      <ScrollContent isAboveBar>
+        <FeedbackField text={draft.text} isSubmitted={isSubmitted} onChange={(text) => changeDraft({ text })} />
+        {outcome && (
+          <NoticeCard
+            tone={outcome === 'failed' ? 'error' : 'accent'}
+            icon="envelope"
+            message={OUTCOME_MESSAGES[outcome]}
+          >
+            {outcome === 'opened' && <TextButton label="Удалить черновик" className="-mb-3" onPress={deleteDraft} />}
+          </NoticeCard>
+        )}
+        <View className="gap-1">
+          <GroupLabel label="Номер урока, если речь о нём" />
+          <ChoiceChips
+            label="Номер урока"
+            options={LESSON_OPTIONS}
+            selectedValue={draft.lessonId}
+            onSelect={(lessonId) => changeDraft({ lessonId })}
+          />
+        </View>
+      </ScrollContent>
+      <ScreenFooter>
+        <DoubleTapGuard>
+          <Button label="Отправить" tone="primary" icon="paper-plane" onPress={() => runExclusively(submitDraft)} />
+        </DoubleTapGuard>
+      </ScreenFooter>
+      <Toast message={toastMessage} onDismiss={() => setToastMessage(null)} />
+    </KeyboardScreen>
   )
 }

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { Pressable, View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Emoji } from '@/components/Emoji'
+import { Icon } from '@/components/Icon'
 import { RaisedSurface } from '@/components/RaisedSurface'
 import { Sheet } from '@/components/Sheet'
 import { Typography } from '@/components/Typography'
@@ -23,6 +24,12 @@ function Medal({ id, isEarned, isPressed }: { id: AchievementId; isEarned: boole
       <View style={!isEarned && { opacity: 0.4, filter: 'grayscale(1)' }}>
         <Emoji name={ACHIEVEMENT_DETAILS[id].emoji} size={40} />
       </View>
+      {/* iOS ignores the grayscale filter, so the lock tells the two states apart. */}
+      {!isEarned && (
+        <View className="absolute -bottom-1 -right-1 h-6 w-6 items-center justify-center rounded-full bg-surface">
+          <Icon name="lock" size={11} color="textSubtle" />
+        </View>
+      )}
     </RaisedSurface>
   )
 }

@@ -32,7 +32,9 @@ export function SpeechRateSlider() {
           <View className="h-full bg-primary" style={{ width: `${fillPercent}%` }} />
         </View>
         <Slider
-          aria-label="Скорость речи"
+          // The native slider ignores the aria-* props, which only a browser reads.
+          accessibilityLabel="Скорость речи"
+          accessibilityValue={{ text: rateText }}
           aria-valuemin={MIN_SPEECH_RATE * 100}
           aria-valuemax={MAX_SPEECH_RATE * 100}
           aria-valuenow={Math.round(rate * 100)}

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router'
 import { hide as hideSplashScreen } from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
+import { OverlayScope } from '@/components/OverlayScope'
 import { VoiceHelpDialog } from '@/features/speech'
 import { useSetting, useStores } from '@/stores/storesContext'
 import { ThemeRoot } from '@/theme/ThemeRoot'
@@ -24,12 +25,14 @@ export function RootLayout() {
   if (!isReady) return null
   return (
     <ThemeRoot choice={themeChoice}>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(tabs)" />
-        {/* BackHandler does not see the iOS swipe, which would skip the exit confirmation. */}
-        <Stack.Screen name="exercise" options={{ gestureEnabled: false }} />
-      </Stack>
-      <VoiceHelpDialog />
+      <OverlayScope>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          {/* BackHandler does not see the iOS swipe, which would skip the exit confirmation. */}
+          <Stack.Screen name="exercise" options={{ gestureEnabled: false }} />
+        </Stack>
+        <VoiceHelpDialog />
+      </OverlayScope>
       <SaveFailureToast />
     </ThemeRoot>
   )

@@ -1,7 +1,8 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { Motion } from '@/components/Motion'
 import { Typography } from '@/components/Typography'
+import { useAnnouncement } from '@/components/useAnnouncement'
 import { getGlosses } from '@/content/glossary'
 
 const DURATION_MS = 3500
@@ -13,14 +14,14 @@ type GlossBubbleProps = { request: GlossRequest | null; onExpire: (request: null
 
 /** Floats above its parent's top edge and lets touches through. */
 export function GlossBubble({ request, onExpire }: GlossBubbleProps) {
-  const gloss = request ? getGlosses(request.word).join('; ') : ''
+  const gloss = request ? getGlosses(request.word).join('; ') : null
+  useAnnouncement(gloss)
 
   useEffect(() => {
     if (!request) return
-    AccessibilityInfo.announceForAccessibility(gloss)
     const timer = setTimeout(() => onExpire(null), DURATION_MS)
     return () => clearTimeout(timer)
-  }, [request, gloss, onExpire])
+  }, [request, onExpire])
 
   if (!request) return null
   return (
