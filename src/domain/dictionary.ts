@@ -1,9 +1,7 @@
 import type { GlossaryEntry, Task } from './course'
-import { createSearchTerms, foldText } from './dictionarySearch'
+import { filterTasksByMeaning } from './dictionaryHomographs'
+import { createSearchTerms } from './dictionarySearch'
 import { getTileWord, joinTokens } from './tokens'
-
-/** Russian words inflect at the end, so their first letters identify them well enough. */
-const STEM_LENGTH = 3
 
 export type DictionaryEntry = GlossaryEntry & {
   readonly id: number
@@ -27,18 +25,6 @@ function groupByKeys<Item>(items: readonly Item[], getKeys: (item: Item) => read
   return groups
 }
 
-function getStems(textRu: string): string[] {
-  return foldText(textRu)
-    .split(' ')
-    .map((word) => word.slice(0, STEM_LENGTH))
-}
-
-/** Tells the meanings of a homograph apart: `sei` is «шесть» only in a task whose prompt has that word. */
-function hasMeaningInPrompt(entry: GlossaryEntry, task: Task): boolean {
-  const promptStems = getStems(task.promptRu)
-  return getStems(entry.glossRu.replace(/\(.*\)/, '')).some((stem) => promptStems.includes(stem))
-}
-
 export function buildDictionary(glossary: readonly GlossaryEntry[], tasks: readonly Task[]): DictionaryEntry[] {
   const tasksByWord = groupByKeys(tasks, (task) => [...task.answerTokens, ...task.distractors].map(getTileWord))
   const entriesByForm = groupByKeys(glossary, (entry) => Object.keys(entry.forms))
@@ -46,11 +32,8 @@ export function buildDictionary(glossary: readonly GlossaryEntry[], tasks: reado
   return glossary.map((entry, id) => {
     const forms = Object.keys(entry.forms)
     const getTasks = (form: string) => tasksByWord.get(form) ?? []
-    const matchingTasks = forms.flatMap((form) =>
-      entriesByForm.get(form)?.length === 1
-        ? getTasks(form)
-        : getTasks(form).filter((task) => hasMeaningInPrompt(entry, task)),
-    )
+    const getHomographs = (form: string) => (entriesByForm.get(form) ?? []).filter((other) => other !== entry)
+    const matchingTasks = forms.flatMap((form) => filterTasksByMeaning(getTasks(form), entry, getHomographs(form)))
     const headword = joinTokens(entry.article ? [entry.article, entry.lemma] : [entry.lemma])
     const lessonTasks = matchingTasks.length > 0 ? matchingTasks : forms.flatMap(getTasks)
     return {
