@@ -25,7 +25,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a file also transforms the routes and the libraries that they load.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',
