@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react'
 import { View } from 'react-native'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { usePalette, type Tone } from '@/theme/palette'
@@ -31,7 +32,10 @@ const PIECE_STYLE = { position: 'absolute', width: 8, height: 13, borderRadius: 
 /** Throws confetti upward once, from its own position in the layout. It takes up no space. */
 export function Confetti() {
   const palette = usePalette()
-  if (useReducedMotion()) return null
+  const isMotionReduced = useReducedMotion()
+  // The pieces mount after the first paint, so that they do not delay the verdict.
+  const isDeferred = useDeferredValue(false, true)
+  if (isMotionReduced || isDeferred) return null
   return (
     <View aria-hidden className="pointer-events-none items-center">
       {PIECE_ANIMATIONS.map((animation, index) => (

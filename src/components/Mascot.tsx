@@ -1,4 +1,5 @@
 import { Image } from 'expo-image'
+import { memo } from 'react'
 import celebrating from '../../assets/mascot/celebrating.svg'
 import listening from '../../assets/mascot/listening.svg'
 import resting from '../../assets/mascot/resting.svg'
@@ -9,10 +10,10 @@ const MOOD_SOURCES = { resting, celebrating, thinking, listening }
 
 export type MascotMood = keyof typeof MOOD_SOURCES
 
-export function Mascot({ mood, size }: { mood: MascotMood; size: number }) {
+export const Mascot = memo(function Mascot({ mood, size }: { mood: MascotMood; size: number }) {
   return (
     <Motion effect={mood === 'celebrating' ? 'bounce' : undefined}>
       <Image aria-hidden accessibilityLabel="" source={MOOD_SOURCES[mood]} style={{ width: size, height: size }} />
     </Motion>
   )
-}
+})

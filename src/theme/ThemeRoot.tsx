@@ -5,20 +5,20 @@ import { setBackgroundColorAsync } from 'expo-system-ui'
 import { vars } from 'nativewind'
 import { useEffect, useMemo, type PropsWithChildren } from 'react'
 import { Platform, useColorScheme, useWindowDimensions, View } from 'react-native'
-import { PaperProvider } from 'react-native-paper'
+import { PaperProvider, useTheme, type MD3Theme } from 'react-native-paper'
 import type { ThemeChoice } from '@/domain/settings'
 import { PaletteContext, PALETTES, type PaletteName } from './palette'
 import { createPaperTheme } from './paperTheme'
 import { createLayoutMetrics, LayoutMetricsContext } from './useLayoutMetrics'
 
-function createThemes(paletteName: PaletteName) {
+function createThemes(paletteName: PaletteName, basePaperTheme: MD3Theme) {
   const palette = PALETTES[paletteName]
   const isDark = paletteName === 'dark'
   return {
     palette,
     isDark,
     cssVariables: vars(Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--${name}`, color]))),
-    paperTheme: createPaperTheme(palette, isDark),
+    paperTheme: createPaperTheme(basePaperTheme, palette, isDark),
     navigationTheme: {
       ...DefaultTheme,
       dark: isDark,
@@ -31,9 +31,11 @@ function createThemes(paletteName: PaletteName) {
 export function ThemeRoot({ choice, children }: PropsWithChildren<{ choice: ThemeChoice }>) {
   const systemPaletteName = useColorScheme() === 'dark' ? 'dark' : 'light'
   const paletteName = choice === 'system' ? systemPaletteName : choice
+  // Outside its provider Paper gives its default theme. Importing MD3LightTheme would bundle every Paper component.
+  const basePaperTheme = useTheme()
   const { palette, isDark, cssVariables, paperTheme, navigationTheme } = useMemo(
-    () => createThemes(paletteName),
-    [paletteName],
+    () => createThemes(paletteName, basePaperTheme),
+    [paletteName, basePaperTheme],
   )
 
   const dimensions = useWindowDimensions()

@@ -1,14 +1,14 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper'
+import { configureFonts, type MD3Theme } from 'react-native-paper'
 import type { Palette } from './palette'
 import { FONT_FAMILIES } from './typography'
 
 const BACKDROP_COLOR = 'rgba(10, 16, 28, 0.6)'
 
-export function createPaperTheme(palette: Palette, isDark: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme
+export function createPaperTheme(baseTheme: MD3Theme, palette: Palette, isDark: boolean): MD3Theme {
   const { surface } = palette
   return {
     ...baseTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
       ...baseTheme.colors,

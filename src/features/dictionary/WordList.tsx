@@ -25,7 +25,8 @@ export function WordList({ sections, bottomPadding }: { sections: readonly WordS
     <SectionList<DictionaryEntry, WordSection>
       sections={sections}
       extraData={openEntryId}
-      initialNumToRender={10}
+      // About as many as show above the keyboard. The rest follow after the first paint.
+      initialNumToRender={6}
       windowSize={5}
       stickySectionHeadersEnabled={false}
       keyboardDismissMode="on-drag"

@@ -1,10 +1,11 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { useSession } from './useSession'
 
 const DOT_CLASSES = 'aspect-square max-w-5 flex-1 items-center justify-center rounded-full'
 
-function Dot({ isCorrect, isCurrent }: { isCorrect: boolean | undefined; isCurrent: boolean }) {
+const Dot = memo(function Dot({ isCorrect, isCurrent }: { isCorrect: boolean | undefined; isCurrent: boolean }) {
   if (isCorrect === undefined) {
     return <View className={`${DOT_CLASSES} ${isCurrent ? 'border-[3px] border-accent bg-surface' : 'bg-outline'}`} />
   }
@@ -13,7 +14,7 @@ function Dot({ isCorrect, isCurrent }: { isCorrect: boolean | undefined; isCurre
       <Icon name={isCorrect ? 'check' : 'xmark'} size={10} color="onFill" />
     </View>
   )
-}
+})
 
 export function ProgressDots() {
   const taskIds = useSession((session) => session.taskIds)

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react'
 import { View } from 'react-native'
 import { Badge } from '@/components/Badge'
 import { Mascot, type MascotMood } from '@/components/Mascot'
@@ -27,12 +28,13 @@ export function TaskPrompt({ task, result, isByEar }: TaskPromptProps) {
   const { isNarrow, isStacked } = useLayoutMetrics()
   const { isRoomy, mascotSize } = useTaskLayout()
   const isListening = useVoiceInput((state) => state.status.type === 'listening')
+  const mood = useDeferredValue(getMood(result, isListening))
   const isCompact = isNarrow || !isRoomy
   const hasMascot = mascotSize > 0 && !isStacked
 
   return (
     <View className="flex-row items-center gap-3">
-      {hasMascot && <Mascot mood={getMood(result, isListening)} size={mascotSize} />}
+      {hasMascot && <Mascot mood={mood} size={mascotSize} />}
       <View
         className={`flex-1 items-start justify-center gap-1 rounded-card border-2 border-outline bg-surface ${isCompact ? 'px-3 py-2' : 'p-4'}`}
       >

@@ -1,47 +1,93 @@
-import { createContext, use, useLayoutEffect, useRef, useState, type PropsWithChildren } from 'react'
+import { createContext, use, useEffect, useRef, useState, type PropsWithChildren, type RefObject } from 'react'
 import { View } from 'react-native'
-import Animated, { useReducedMotion } from 'react-native-reanimated'
-import { createAnimation, type AnimationStyle } from '@/components/createAnimation'
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated'
+import { useStores } from '@/stores/storesContext'
 
-const TRAVEL_DURATION_MS = 180
+const TRAVEL_TIMING = { duration: 180, easing: Easing.out(Easing.cubic) }
 
 type Position = { x: number; y: number }
 
-/** Where each tile was, in window coordinates, when it last left the pool or the strip. */
-const LastPositionsContext = createContext(new Map<string, Position>())
+/** By tile id: the view that shows the tile now, and where the tile was before its last move, in the window. */
+type TileRegistry = { views: Map<string, View>; origins: Map<string, Position> }
 
+function createRegistry(): TileRegistry {
+  return { views: new Map(), origins: new Map() }
+}
+
+const RegistryContext = createContext(createRegistry())
+
+/** Measures each tile that moves between the pool and the strip, before React renders the move. */
 export function TileTravelScope({ children }: PropsWithChildren) {
-  const [lastPositions] = useState(() => new Map<string, Position>())
-  return <LastPositionsContext value={lastPositions}>{children}</LastPositionsContext>
-}
-
-function createTravelAnimation(origin: Position, target: Position): AnimationStyle {
-  return createAnimation(
-    { from: { transform: [{ translateX: origin.x - target.x }, { translateY: origin.y - target.y }] } },
-    TRAVEL_DURATION_MS,
-  )
-}
-
-/** Moves a tile in from its last position. Only the picture moves: its touch target is in place at once. */
-export function TileTravel({ tileId, children }: PropsWithChildren<{ tileId: string }>) {
-  const lastPositions = use(LastPositionsContext)
+  const { exerciseStore } = useStores()
+  const [registry] = useState(createRegistry)
   const isMotionReduced = useReducedMotion()
-  const anchorRef = useRef<View>(null)
-  const [animation, setAnimation] = useState<AnimationStyle>()
 
-  useLayoutEffect(() => {
-    const anchor = anchorRef.current
-    if (!anchor || isMotionReduced) return
-    const origin = lastPositions.get(tileId)
-    if (origin) setAnimation(createTravelAnimation(origin, anchor.getBoundingClientRect()))
-    return () => {
-      lastPositions.set(tileId, anchor.getBoundingClientRect())
-    }
-  }, [lastPositions, tileId, isMotionReduced])
+  useEffect(() => {
+    if (isMotionReduced) return
+    return exerciseStore.subscribe(({ exercise }, { exercise: previous }) => {
+      for (const [tileId, view] of registry.views) {
+        const isMoving = exercise?.session.picks.includes(tileId) !== previous?.session.picks.includes(tileId)
+        if (isMoving) registry.origins.set(tileId, view.getBoundingClientRect())
+      }
+    })
+  }, [exerciseStore, registry, isMotionReduced])
+
+  return <RegistryContext value={registry}>{children}</RegistryContext>
+}
+
+type TravelingViewProps = PropsWithChildren<{ origin: Position; anchorRef: RefObject<View | null> }>
+
+function TravelingView({ origin, anchorRef, children }: TravelingViewProps) {
+  const offset = useSharedValue<Position | null>(null)
+  const remainingFraction = useSharedValue(1)
+
+  // An effect that a tap causes runs before the paint, and unlike a layout effect it sees the parent's ref.
+  useEffect(() => {
+    const target = anchorRef.current?.getBoundingClientRect() ?? origin
+    offset.set({ x: origin.x - target.x, y: origin.y - target.y })
+    remainingFraction.set(withTiming(0, TRAVEL_TIMING))
+  }, [origin, anchorRef, offset, remainingFraction])
+
+  const style = useAnimatedStyle(() => {
+    const { x, y } = offset.get() ?? { x: 0, y: 0 }
+    const fraction = remainingFraction.get()
+    // The tile is hidden until the offset reaches the UI thread, or it would flash at its destination.
+    return { opacity: offset.get() ? 1 : 0, transform: [{ translateX: x * fraction }, { translateY: y * fraction }] }
+  })
+
+  return <Animated.View style={style}>{children}</Animated.View>
+}
+
+/**
+ * Moves a tile in from its last position. Only the picture moves: its touch target is in place at once.
+ * `isVacant` marks the placeholder of a tile that is elsewhere.
+ */
+export function TileTravel({ tileId, isVacant, children }: PropsWithChildren<{ tileId: string; isVacant: boolean }>) {
+  const { views, origins } = use(RegistryContext)
+  const anchorRef = useRef<View>(null)
+  const origin = isVacant ? undefined : origins.get(tileId)
+
+  useEffect(() => {
+    if (isVacant || !anchorRef.current) return
+    views.set(tileId, anchorRef.current)
+    return () => void views.delete(tileId)
+  }, [views, tileId, isVacant])
 
   return (
     <View ref={anchorRef} className="pointer-events-none">
-      <Animated.View style={animation}>{children}</Animated.View>
+      {origin ? (
+        <TravelingView origin={origin} anchorRef={anchorRef}>
+          {children}
+        </TravelingView>
+      ) : (
+        children
+      )}
     </View>
   )
 }

@@ -13,12 +13,21 @@ const FACE_COLORS = {
   locked: { fillColor: 'surface', edgeColor: 'outline', textColor: 'text' },
   correct: { fillColor: 'primaryTint', edgeColor: 'primaryBorder', textColor: 'primaryText' },
   wrong: { fillColor: 'errorTint', edgeColor: 'errorBorder', textColor: 'errorText' },
+  /** The placeholder that a picked tile leaves in the pool. The invisible word keeps its width. */
+  vacant: { fillColor: 'surfaceVariant', edgeColor: 'surfaceVariant', textColor: 'surfaceVariant' },
 } as const
 
-/** `vacant` is the placeholder that a picked tile leaves in the pool. */
-export type TileState = keyof typeof FACE_COLORS | 'vacant'
+export type TileState = keyof typeof FACE_COLORS
 
-function TileFace({ word, state, isPressed }: { word: string; state: keyof typeof FACE_COLORS; isPressed: boolean }) {
+const TileFace = memo(function TileFace({
+  word,
+  state,
+  isPressed,
+}: {
+  word: string
+  state: TileState
+  isPressed: boolean
+}) {
   const { textVariant, tileHeight, tilePadding } = useTaskLayout()
   const { textColor, ...surfaceColors } = FACE_COLORS[state]
   return (
@@ -34,20 +43,15 @@ function TileFace({ word, state, isPressed }: { word: string; state: keyof typeo
       </Typography>
     </RaisedSurface>
   )
-}
+})
 
 function TileBody({ tile, state, isPressed }: { tile: Tile; state: TileState; isPressed: boolean }) {
-  if (state === 'vacant') {
-    return (
-      <View className="rounded-2xl bg-surface-variant">
-        <View className="opacity-0">
-          <TileFace word={tile.word} state="locked" isPressed={false} />
-        </View>
-      </View>
-    )
-  }
   const face = <TileFace word={tile.word} state={state} isPressed={isPressed} />
-  return <TileTravel tileId={tile.id}>{state === 'wrong' ? <Motion effect="shake">{face}</Motion> : face}</TileTravel>
+  return (
+    <TileTravel tileId={tile.id} isVacant={state === 'vacant'}>
+      {state === 'wrong' ? <Motion effect="shake">{face}</Motion> : face}
+    </TileTravel>
+  )
 }
 
 type WordTileProps = {
