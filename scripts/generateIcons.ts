@@ -15,10 +15,10 @@ type ImageSpecification = {
 }
 
 const ASSETS_DIRECTORY = path.join(__dirname, '../assets')
-const mascot = readFileSync(path.join(ASSETS_DIRECTORY, 'mascot/resting.svg'), 'utf8')
+const MASCOT_SVG = readFileSync(path.join(ASSETS_DIRECTORY, 'mascot/resting.svg'), 'utf8')
 
 /** Android tints a monochrome icon by its alpha channel, so the face is cut out of the silhouette. */
-const silhouette = `
+const SILHOUETTE_SVG = `
   <svg viewBox="0 0 120 120">
     <style>
       mask :is(path, ellipse):not([fill='none']) { fill: white; opacity: 1 }
@@ -26,21 +26,21 @@ const silhouette = `
       mask #face ellipse:not([fill='none']) { fill: black }
       mask #face [stroke] { stroke: black }
     </style>
-    <mask id="silhouette">${mascot}</mask>
+    <mask id="silhouette">${MASCOT_SVG}</mask>
     <rect width="120" height="120" mask="url(#silhouette)" />
   </svg>`
 
 // Android masks an adaptive icon to a circle of 61% of its width, and a splash image to a circle too.
-const images: readonly ImageSpecification[] = [
-  { fileName: 'icon.png', sizeInPixels: 1024, scale: 0.8, background: '#2bb4f5', svg: mascot },
-  { fileName: 'adaptive-icon.png', sizeInPixels: 1024, scale: 0.48, svg: mascot },
-  { fileName: 'monochrome-icon.png', sizeInPixels: 1024, scale: 0.48, svg: silhouette },
-  { fileName: 'favicon.png', sizeInPixels: 48, scale: 1, svg: mascot },
-  { fileName: 'splash-light.png', sizeInPixels: 1024, scale: 0.7, background: drawDisc('#e2f4fe'), svg: mascot },
-  { fileName: 'splash-dark.png', sizeInPixels: 1024, scale: 0.7, background: drawDisc('#14324a'), svg: mascot },
+const IMAGES: readonly ImageSpecification[] = [
+  { fileName: 'icon.png', sizeInPixels: 1024, scale: 0.8, background: '#2bb4f5', svg: MASCOT_SVG },
+  { fileName: 'adaptive-icon.png', sizeInPixels: 1024, scale: 0.48, svg: MASCOT_SVG },
+  { fileName: 'monochrome-icon.png', sizeInPixels: 1024, scale: 0.48, svg: SILHOUETTE_SVG },
+  { fileName: 'favicon.png', sizeInPixels: 48, scale: 1, svg: MASCOT_SVG },
+  { fileName: 'splash-light.png', sizeInPixels: 1024, scale: 0.7, background: getDiscCss('#e2f4fe'), svg: MASCOT_SVG },
+  { fileName: 'splash-dark.png', sizeInPixels: 1024, scale: 0.7, background: getDiscCss('#14324a'), svg: MASCOT_SVG },
 ]
 
-function drawDisc(color: string): string {
+function getDiscCss(color: string): string {
   return `radial-gradient(closest-side, ${color} 99.7%, transparent)`
 }
 
@@ -48,7 +48,7 @@ async function generateIcons(): Promise<void> {
   const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS)
   const page = await browser.newPage()
 
-  for (const { fileName, sizeInPixels, scale, background = 'none', svg } of images) {
+  for (const { fileName, sizeInPixels, scale, background = 'none', svg } of IMAGES) {
     await page.setViewportSize({ width: sizeInPixels, height: sizeInPixels })
     await page.setContent(`
       <body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${background}">

@@ -58,11 +58,13 @@ export function countMistakes(alignment: Alignment): number {
 
 export type MistakeType = 'wordOrder' | 'missingWord' | 'wordChoice'
 
+function getSortedWordsKey(tokens: readonly string[]): string {
+  return tokens.map(normalizeToken).sort().join(' ')
+}
+
 /** Classifies a wrong answer. A task's explanation is about word choice, so the other types need their own note. */
 export function getMistakeType(task: Task, givenTokens: readonly string[]): MistakeType {
-  const getWordSetKey = (tokens: readonly string[]) => tokens.map(normalizeToken).sort().join(' ')
-  if (getAcceptedAnswers(task).some((answer) => getWordSetKey(answer) === getWordSetKey(givenTokens))) {
-    return 'wordOrder'
-  }
+  const givenKey = getSortedWordsKey(givenTokens)
+  if (getAcceptedAnswers(task).some((answer) => getSortedWordsKey(answer) === givenKey)) return 'wordOrder'
   return alignAnswer(task, givenTokens).marks.some((mark) => mark.type === 'wrong') ? 'wordChoice' : 'missingWord'
 }

@@ -86,10 +86,10 @@ export function findCurrentLesson(
   if (savedLesson) return savedLesson
 
   const lastLessonId = findLatest(Object.values(progress.lessonProgress), (record) => record.updatedAt)?.lessonId ?? 0
-  const openLessons = lessons.filter((lesson) => !isLessonLearned(lesson, progress.taskProgress))
+  const unlearnedLessons = lessons.filter((lesson) => !isLessonLearned(lesson, progress.taskProgress))
   return (
-    openLessons.find((lesson) => lesson.id >= lastLessonId) ??
-    openLessons[0] ??
+    unlearnedLessons.find((lesson) => lesson.id >= lastLessonId) ??
+    unlearnedLessons[0] ??
     lessons.find((lesson) => !isEveryTaskMastered(lesson.taskIds, progress.taskProgress))
   )
 }

@@ -1,5 +1,5 @@
 /** The forms that follow 1, 2 and 5. */
-export type PluralForms = readonly [one: string, few: string, many: string]
+type PluralForms = readonly [one: string, few: string, many: string]
 
 export const PHRASE_FORMS: PluralForms = ['фраза', 'фразы', 'фраз']
 export const DAY_FORMS: PluralForms = ['день', 'дня', 'дней']

@@ -14,7 +14,7 @@ const WEAK_RULE_COUNT = 3
 const WEAK_RULE_MIN_ANSWER_COUNT = 5
 const WEAK_RULE_PERCENT_LIMIT = 80
 
-export type WeakRule = { readonly ruleId: string; readonly lessonId: number; readonly accuracyPercent: number }
+type WeakRule = { readonly ruleId: string; readonly lessonId: number; readonly accuracyPercent: number }
 
 function getDueTimes(taskIds: readonly string[], cards: ReviewCardMap) {
   return taskIds.flatMap((taskId) => (cards[taskId] ? [{ taskId, dueTime: Date.parse(cards[taskId].dueAt) }] : []))

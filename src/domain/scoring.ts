@@ -7,7 +7,7 @@ import { scheduleReview } from './reviewCards'
 import { getScore, isEveryTaskAnswered } from './session'
 import { applyAnswer, isEveryTaskMastered } from './taskProgress'
 
-export type ScoringContext = CheckedAnswer & { readonly course: Course; readonly dailyAnswerTarget: number }
+type ScoringContext = CheckedAnswer & { readonly course: Course; readonly dailyAnswerTarget: number }
 
 function scoreTask(progress: LearnerProgress, { source, session, answeredAt }: CheckedAnswer): LearnerProgress {
   const result = session.results.at(-1)
@@ -35,10 +35,12 @@ function awardAchievements(progress: LearnerProgress, context: ScoringContext): 
   return { ...progress, achievements: { ...progress.achievements, ...Object.fromEntries(newEntries) } }
 }
 
-/** Returns the progress after one checked answer. The parts that the answer leaves alone keep their identity. */
+/** Returns the progress after one checked answer. Unchanged properties keep their identity. */
 export function scoreAnswer(progress: LearnerProgress, context: ScoringContext): LearnerProgress {
-  const counted = { ...progress, dailyAnswerCounts: countAnswer(progress.dailyAnswerCounts, context.answeredAt) }
-  return awardAchievements(scoreLesson(scoreTask(counted, context), context), context)
+  const dailyAnswerCounts = countAnswer(progress.dailyAnswerCounts, context.answeredAt)
+  const progressAfterTask = scoreTask({ ...progress, dailyAnswerCounts }, context)
+  const progressAfterLesson = scoreLesson(progressAfterTask, context)
+  return awardAchievements(progressAfterLesson, context)
 }
 
 type ProgressChange = { readonly before: LearnerProgress; readonly after: LearnerProgress }
@@ -50,15 +52,15 @@ export function addMilestones(
   context: ScoringContext,
 ): Milestones {
   const { source, session, course, answeredAt, dailyAnswerTarget } = context
-  const becomesTrue = (test: (progress: LearnerProgress) => boolean) => test(after) && !test(before)
+  const isNewlyTrue = (predicate: (progress: LearnerProgress) => boolean) => predicate(after) && !predicate(before)
   const getBestScore = (progress: LearnerProgress) =>
     source.type === 'lesson' ? (progress.lessonProgress[source.lessonId]?.bestScore ?? 0) : 0
 
   const masteredTaskIds = session.taskIds.filter((taskId) =>
-    becomesTrue((progress) => isEveryTaskMastered([taskId], progress.taskProgress)),
+    isNewlyTrue((progress) => isEveryTaskMastered([taskId], progress.taskProgress)),
   )
   const masteredLessons = course.lessons.filter((lesson) =>
-    becomesTrue((progress) => isEveryTaskMastered(lesson.taskIds, progress.taskProgress)),
+    isNewlyTrue((progress) => isEveryTaskMastered(lesson.taskIds, progress.taskProgress)),
   )
   const newAchievementIds = Object.keys(after.achievements).filter((id) => !(id in before.achievements))
 
@@ -67,7 +69,7 @@ export function addMilestones(
     isNewRecord: getBestScore(after) > getBestScore(before),
     isTargetReached:
       milestones.isTargetReached ||
-      becomesTrue((progress) => getAnswerCount(progress.dailyAnswerCounts, answeredAt) >= dailyAnswerTarget),
+      isNewlyTrue((progress) => getAnswerCount(progress.dailyAnswerCounts, answeredAt) >= dailyAnswerTarget),
     masteredLessonIds: [...milestones.masteredLessonIds, ...masteredLessons.map((lesson) => lesson.id)],
     achievementIds: [...milestones.achievementIds, ...newAchievementIds],
   }

@@ -83,8 +83,8 @@ export function resumeSession(session: Session, findTask: (taskId: string) => Ta
   const taskIds = session.taskIds.filter(findTask)
   if (taskIds.length === 0) return null
   const results = session.results.filter((result) => findTask(result.taskId))
-  const openTask = session.state === 'answering' ? findTask(getCurrentTaskId(session)) : undefined
-  const picks = openTask ? getTilesById(openTask, session.picks).map((tile) => tile.id) : []
+  const unansweredTask = session.state === 'answering' ? findTask(getCurrentTaskId(session)) : undefined
+  const picks = unansweredTask ? getTilesById(unansweredTask, session.picks).map((tile) => tile.id) : []
   return openFirstUnansweredTask({ ...session, taskIds, results }, picks)
 }
 

@@ -12,7 +12,7 @@ export type TaskProgress = {
 /** Holds attempted tasks only, by task id. It can hold ids that the course no longer has. */
 export type TaskProgressMap = Readonly<Record<string, TaskProgress>>
 
-export type TaskTotals = {
+type TaskTotals = {
   readonly taskCount: number
   readonly attemptedCount: number
   readonly masteredCount: number

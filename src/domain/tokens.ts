@@ -1,12 +1,18 @@
 const APOSTROPHE_VARIANTS = /[’‘ʼ`´′]/g
 const PUNCTUATION = /[.,!?;:…«»"“”]/g
+const SINGLE_LETTER_ELISION = /^.'$/
 
 /** These words end in an apostrophe but keep the following space, unlike the elided `l'` or `un'`. */
 const TRUNCATED_WORDS = new Set(["po'", "va'", "fa'", "da'", "di'", "sta'"])
 
+/** Keeps the length of `text`. */
+export function normalizeApostrophes(text: string): string {
+  return text.replace(APOSTROPHE_VARIANTS, "'")
+}
+
 /** Removes the differences that never affect a verdict: case, punctuation, apostrophe shape and Unicode composition. */
 export function normalizeToken(token: string): string {
-  return token.normalize('NFC').toLowerCase().replace(APOSTROPHE_VARIANTS, "'").replace(PUNCTUATION, '').trim()
+  return normalizeApostrophes(token.normalize('NFC')).toLowerCase().replace(PUNCTUATION, '').trim()
 }
 
 /** Returns the text that a tile shows for `token`: the token without its trailing comma. */
@@ -48,7 +54,8 @@ export function formatSentence(tokens: readonly string[], promptRu: string): str
  * A voice would spell a lone `l'` or `d'`, so an elided word is spoken joined to the word that follows it.
  */
 export function getPickUtterance(pickedWords: readonly string[]): string | null {
-  const [word, previousWord] = [pickedWords.at(-1), pickedWords.at(-2)]
-  if (word === undefined || /^.'$/.test(word)) return null
+  const word = pickedWords.at(-1)
+  const previousWord = pickedWords.at(-2)
+  if (word === undefined || SINGLE_LETTER_ELISION.test(word)) return null
   return previousWord !== undefined && isElided(previousWord) ? previousWord + word : word
 }

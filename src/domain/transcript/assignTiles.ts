@@ -1,5 +1,5 @@
 import type { Task } from '../course'
-import { getTileWord } from '../tokens'
+import { createTiles } from '../tiles'
 import { rankCandidates, type Candidate } from './rankCandidates'
 import { getSoundKey } from './soundKey'
 import { findTileRuns } from './tileRuns'
@@ -8,12 +8,10 @@ import { getWordSounds } from './wordSounds'
 /** The number of candidates kept at each word, which makes the search linear in the word count. */
 const BEAM_WIDTH = 8
 
-/** Returns the best assignment of `spellings` to the tiles of `task`. A word is unmatched only if no unused tile fits. */
+/** Returns the best assignment of `spellings` to `task`'s tiles. A word is unmatched only if no unused tile fits. */
 export function assignTiles(task: Task, spellings: readonly string[]): Candidate {
   const wordSounds = getWordSounds(spellings)
-  const tiles = [...task.answerTokens, ...task.distractors]
-    .map(getTileWord)
-    .map((word) => ({ word, soundKey: getSoundKey(word) }))
+  const tiles = createTiles(task).map(({ word }) => ({ word, soundKey: getSoundKey(word) }))
   const emptyCandidate: Candidate = { tokens: [], unusedTiles: tiles, unmatchedIndexes: [] }
   const candidatesByEndIndex = [[emptyCandidate], ...spellings.map((): Candidate[] => [])]
 

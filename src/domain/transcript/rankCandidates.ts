@@ -1,12 +1,13 @@
 import { getAcceptedAnswers, isAnswerCorrect } from '../answer'
 import type { Task } from '../course'
 import { normalizeToken } from '../tokens'
-import type { Tile } from './tileRuns'
+import { removeDuplicates } from './removeDuplicates'
+import type { TileSound } from './tileRuns'
 
 /** One assignment of the first words of a transcript to tiles. */
 export type Candidate = {
   readonly tokens: readonly string[]
-  readonly unusedTiles: readonly Tile[]
+  readonly unusedTiles: readonly TileSound[]
   readonly unmatchedIndexes: readonly number[]
 }
 
@@ -44,10 +45,9 @@ export function rankCandidates(
   spellings: readonly string[],
   candidates: readonly Candidate[],
 ): Candidate[] {
-  const ranking = candidates
-    .map((candidate) => ({ candidate, key: candidate.tokens.join(' '), costs: getCosts(task, spellings, candidate) }))
+  const sortedCandidates = candidates
+    .map((candidate) => ({ candidate, costs: getCosts(task, spellings, candidate) }))
     .sort((first, second) => compareCosts(first.costs, second.costs))
-  return ranking
-    .filter((entry) => entry === ranking.find(({ key }) => key === entry.key))
     .map(({ candidate }) => candidate)
+  return removeDuplicates(sortedCandidates, (candidate) => candidate.tokens.join(' '))
 }

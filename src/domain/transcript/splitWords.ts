@@ -1,3 +1,5 @@
+import { normalizeApostrophes } from '../tokens'
+
 export type Word = {
   /** As the recognizer wrote it, without the surrounding punctuation. */
   readonly text: string
@@ -12,20 +14,20 @@ export type Word = {
  * A symbol stands for a spoken word, so it must not be discarded as punctuation.
  */
 const WORD = /\d+(?:[.,:/]\d+)*[°ºª]?|[\p{L}\p{M}]+'?|[-–](?= ?\d)|[\p{Sc}\p{Sm}\p{N}%&@°]/gu
-const APOSTROPHE_VARIANTS = /[’‘ʼ`´′]/g
 
 /** Splits `transcript` at spaces and punctuation, and after the apostrophe of an elision. */
 export function splitWords(transcript: string): Word[] {
   const words: Word[] = []
-  let previousEnd = -1
-  for (const { 0: word, index } of transcript.replace(APOSTROPHE_VARIANTS, "'").matchAll(WORD)) {
-    const end = index + word.length
+  let previousEndIndex = -1
+  for (const match of normalizeApostrophes(transcript).matchAll(WORD)) {
+    const [matchedText] = match
+    const endIndex = match.index + matchedText.length
     words.push({
-      text: transcript.slice(index, end),
-      spelling: word.normalize('NFC').toLowerCase(),
-      isAttached: index === previousEnd,
+      text: transcript.slice(match.index, endIndex),
+      spelling: matchedText.normalize('NFC').toLowerCase(),
+      isAttached: match.index === previousEndIndex,
     })
-    previousEnd = end
+    previousEndIndex = endIndex
   }
   return words
 }

@@ -18,7 +18,7 @@ import { useBackupTransfer } from './useBackupTransfer'
 export function BackupScreen() {
   const { actions } = useStores()
   const progress = useUserData((data) => data)
-  const { result, exportBackup, importBackup, clearResult } = useBackupTransfer()
+  const { result, exportBackup, pickBackup, clearResult } = useBackupTransfer()
   const [toastMessage, setToastMessage] = useState<string | null>(null)
 
   function restoreBackup(backup: Backup): void {
@@ -42,7 +42,7 @@ export function BackupScreen() {
         </Card>
         <Card title="Уже есть копия?">
           <Typography>Сначала вы увидите, что в файле, и только потом замените прогресс.</Typography>
-          <Button label="Выбрать файл" icon="file-import" onPress={importBackup} />
+          <Button label="Выбрать файл" icon="file-import" onPress={pickBackup} />
         </Card>
       </ScrollContent>
       {result && 'backup' in result && (

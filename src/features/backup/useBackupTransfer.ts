@@ -18,12 +18,12 @@ export function useBackupTransfer() {
   const runExclusively = useExclusiveAction()
   const [result, setResult] = useState<TransferResult | null>(null)
 
-  async function shareBackup(): Promise<void> {
+  async function shareBackupFile(): Promise<void> {
     const backup: Backup = { exportedAt: services.clock.getCurrentTime(), progress: userDataStore.getState() }
     await services.fileExchange.shareFile(getBackupFileName(backup.exportedAt), serializeBackup(backup))
   }
 
-  async function pickBackup(): Promise<void> {
+  async function readPickedFile(): Promise<void> {
     const file = await services.fileExchange.pickFile()
     if (file) setResult(await readBackup(file))
   }
@@ -37,8 +37,8 @@ export function useBackupTransfer() {
 
   return {
     result,
-    exportBackup: () => runTransfer(shareBackup, 'notShared'),
-    importBackup: () => runTransfer(pickBackup, 'unreadable'),
+    exportBackup: () => runTransfer(shareBackupFile, 'notShared'),
+    pickBackup: () => runTransfer(readPickedFile, 'unreadable'),
     clearResult: () => setResult(null),
   }
 }

@@ -5,12 +5,11 @@ import { Mascot, type MascotMood } from '@/components/Mascot'
 import { RaisedSurface } from '@/components/RaisedSurface'
 import { Typography } from '@/components/Typography'
 import { course, getTask } from '@/content/course'
-import { formatCount } from '@/domain/plurals'
 import { findEarliestDueDate } from '@/domain/reviewSelection'
 import { useFocusedUserData } from '@/stores/useFocusedUserData'
 import { useToday } from '@/stores/useToday'
 import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
-import { describeLessons, describeNextReview } from './reviewText'
+import { describeDueCount, describeLessons, describeNextReview } from './reviewText'
 import { useDueTaskIds } from './useDueTaskIds'
 import { useStartReview } from './useStartReview'
 
@@ -50,7 +49,7 @@ export function DueBanner() {
     return (
       <Banner
         mood="thinking"
-        title={`Пора повторить ${formatCount(dueTaskIds.length, ['фразу', 'фразы', 'фраз']).replace(' ', '\u00a0')}`}
+        title={describeDueCount(dueTaskIds.length)}
         detail={describeLessons(dueTaskIds.map((taskId) => getTask(taskId).lessonId))}
         buttonLabel="Повторить"
         onPress={() => startReview({ type: 'due' })}

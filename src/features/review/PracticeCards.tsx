@@ -16,7 +16,7 @@ const SURFACE_CLASSES = 'grow rounded-card p-3'
 
 type PracticeCardProps = { emoji: EmojiName; tone: Tone; title: string; detail: string; onPress?: () => void }
 
-/** Without `onPress` the card lies flat, and `detail` says when it will have tasks. */
+/** Without `onPress` the card is not raised, and `detail` says when it will have tasks. */
 function PracticeCard({ emoji, tone, title, detail, onPress }: PracticeCardProps) {
   const className = useLayoutMetrics().isStacked ? '' : 'flex-1'
   const content = (
@@ -55,11 +55,11 @@ function PracticeCard({ emoji, tone, title, detail, onPress }: PracticeCardProps
 function MistakesCard({ taskProgress }: { taskProgress: TaskProgressMap }) {
   const startReview = useStartReview()
   const mistakeCount = getMistakeTaskIds(course.taskIds, taskProgress).length
-  const card = { emoji: 'adhesiveBandage', tone: 'error', title: 'Мои ошибки' } as const
-  if (mistakeCount === 0) return <PracticeCard {...card} detail="Появятся после неверного ответа" />
+  const cardProps = { emoji: 'adhesiveBandage', tone: 'error', title: 'Мои ошибки' } as const
+  if (mistakeCount === 0) return <PracticeCard {...cardProps} detail="Появятся после неверного ответа" />
   return (
     <PracticeCard
-      {...card}
+      {...cardProps}
       detail={formatCount(mistakeCount, PHRASE_FORMS)}
       onPress={() => startReview({ type: 'mistakes' })}
     />
@@ -70,12 +70,14 @@ function ListeningCard({ taskProgress }: { taskProgress: TaskProgressMap }) {
   const startReview = useStartReview()
   const hasVoice = useSpeech((state) => state.hasVoice)
   const setVoiceHelpOpen = useSpeech((state) => state.setVoiceHelpOpen)
-  const card = { emoji: 'headphone', tone: 'reward', title: 'На слух' } as const
-  if (!hasVoice)
-    return <PracticeCard {...card} detail="Нужен итальянский голос" onPress={() => setVoiceHelpOpen(true)} />
-  if (getAttemptedProgress(course.taskIds, taskProgress).length === 0)
-    return <PracticeCard {...card} detail="Фразы появятся после первого урока" />
-  return <PracticeCard {...card} detail="Без перевода" onPress={() => startReview({ type: 'listening' })} />
+  const cardProps = { emoji: 'headphone', tone: 'reward', title: 'На слух' } as const
+  if (!hasVoice) {
+    return <PracticeCard {...cardProps} detail="Нужен итальянский голос" onPress={() => setVoiceHelpOpen(true)} />
+  }
+  if (getAttemptedProgress(course.taskIds, taskProgress).length === 0) {
+    return <PracticeCard {...cardProps} detail="Фразы появятся после первого урока" />
+  }
+  return <PracticeCard {...cardProps} detail="Без перевода" onPress={() => startReview({ type: 'listening' })} />
 }
 
 export function PracticeCards({ taskProgress }: { taskProgress: TaskProgressMap }) {

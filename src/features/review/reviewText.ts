@@ -1,7 +1,12 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { formatDate } from '@/domain/dateText'
+import { selectPluralForm } from '@/domain/plurals'
 
 const MAX_LISTED_LESSON_COUNT = 4
+
+export function describeDueCount(taskCount: number): string {
+  return `Пора повторить ${taskCount}\u00a0${selectPluralForm(taskCount, ['фразу', 'фразы', 'фраз'])}`
+}
 
 /** `lessonIds` can repeat and stand in any order. */
 export function describeLessons(lessonIds: readonly number[]): string {
@@ -12,6 +17,6 @@ export function describeLessons(lessonIds: readonly number[]): string {
 }
 
 export function describeNextReview(dueDate: Date, today: Date): string {
-  const day = differenceInCalendarDays(dueDate, today) === 1 ? 'завтра' : formatDate(dueDate, 'dayAndMonth')
-  return `Следующее повторение — ${day}`
+  const dayText = differenceInCalendarDays(dueDate, today) === 1 ? 'завтра' : formatDate(dueDate, 'dayAndMonth')
+  return `Следующее повторение — ${dayText}`
 }

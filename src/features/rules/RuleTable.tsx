@@ -1,7 +1,9 @@
 import { View } from 'react-native'
 import { RichText } from '@/components/RichText'
+import { removeMarkup } from '@/domain/markup'
 import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 
+/** An average letter of body text, in px. */
 const CHARACTER_WIDTH = 8.4
 /** The card's and the cell's padding, and the gap between label and form, for one of two columns. */
 const COLUMN_OVERHEAD_WIDTH = 48
@@ -9,7 +11,7 @@ const COLUMN_OVERHEAD_WIDTH = 48
 type Rows = readonly (readonly string[])[]
 
 function countCharacters(row: readonly string[]): number {
-  return row.join('').replaceAll('**', '').length
+  return removeMarkup(row.join('')).length
 }
 
 function TableColumn({ rows }: { rows: Rows }) {

@@ -1,3 +1,5 @@
-export { SpeakButton, SpokenExample } from './SpeakButton'
+export { MissingVoiceNotice } from './MissingVoiceNotice'
+export { SpeakButton } from './SpeakButton'
+export { SpokenExample } from './SpokenExample'
 export { useSpeakOnRequest } from './useSpeakOnRequest'
-export { MissingVoiceNotice, VoiceHelpDialog } from './VoiceHelp'
+export { VoiceHelpDialog } from './VoiceHelpDialog'

@@ -67,14 +67,14 @@ export function createDeviceRecognizer(logger: Logger): Recognizer {
     return session.outcome
   }
 
-  async function listen(request: RecognitionRequest): Promise<RecognitionOutcome> {
+  async function listenWithRetry(request: RecognitionRequest): Promise<RecognitionOutcome> {
     const outcome = await runSession(request)
 
     if (outcome.type === 'modelMissing') {
       if (!isOnDeviceEnabled) return { type: 'unavailable' }
       // A phone can support on-device Italian without having its model, and then only the network service works.
       isOnDeviceEnabled = false
-      return listen(request)
+      return listenWithRetry(request)
     }
     // iOS also reports `not-allowed` when it cannot create the recognizer.
     if (outcome.type === 'denied' && (await getPermission()) === 'granted') return { type: 'unavailable' }
@@ -86,7 +86,7 @@ export function createDeviceRecognizer(logger: Logger): Recognizer {
     requestPermission,
     openPermissionSettings: () =>
       openSettings().catch((error: unknown) => logger.logError('Opening the app settings failed', error)),
-    listen,
+    listen: listenWithRetry,
     stop: () => session?.stop(),
     abort: () => session?.abort(),
   }

@@ -11,7 +11,7 @@ export function createDeviceSpeaker(logger: Logger): Speaker {
   let italianVoices: Speech.Voice[] | null = null
   let pendingQuery: Promise<boolean> | null = null
   /** Identifies the newest `speak` call. It is null after `stop` and after that utterance ends. */
-  let currentId: symbol | null = null
+  let currentUtteranceId: symbol | null = null
 
   async function updateVoices(): Promise<boolean> {
     italianVoices = (await queryItalianVoices()) ?? italianVoices
@@ -24,25 +24,25 @@ export function createDeviceSpeaker(logger: Logger): Speaker {
     return pendingQuery
   }
 
-  function stop(): void {
-    currentId = null
+  function stopSpeech(): void {
+    currentUtteranceId = null
     Speech.stop().catch((error: unknown) => logger.logError('Speech.stop failed', error))
   }
 
-  async function speak(utterance: Utterance): Promise<void> {
-    stop()
-    const id = Symbol(utterance.text)
-    currentId = id
+  async function speakUtterance(utterance: Utterance): Promise<void> {
+    stopSpeech()
+    const utteranceId = Symbol(utterance.text)
+    currentUtteranceId = utteranceId
 
     // Android queues utterances until its engine starts, and `Speech.stop` does not clear that queue.
     if (!italianVoices?.length) await hasItalianVoice()
     // Without an Italian voice the engine would use the phone's language.
-    if (currentId !== id || !italianVoices?.length) return
+    if (currentUtteranceId !== utteranceId || !italianVoices?.length) return
 
     // A stopped utterance reports its end after the next one starts, on iOS possibly as `onDone`.
     function handleEnd(): void {
-      if (currentId !== id) return
-      currentId = null
+      if (currentUtteranceId !== utteranceId) return
+      currentUtteranceId = null
       utterance.onEnd()
     }
 
@@ -59,9 +59,9 @@ export function createDeviceSpeaker(logger: Logger): Speaker {
   return {
     hasItalianVoice,
     speak(utterance) {
-      speak(utterance).catch((error: unknown) => logger.logError('Speech.speak failed', error))
+      speakUtterance(utterance).catch((error: unknown) => logger.logError('Speech.speak failed', error))
     },
-    stop,
+    stop: stopSpeech,
     openVoiceSettings: () =>
       openVoiceSettings().catch((error: unknown) => logger.logError('Opening the voice settings failed', error)),
   }

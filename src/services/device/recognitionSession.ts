@@ -61,11 +61,11 @@ export function startRecognitionSession({
     timer = setTimeout(callback, delayMs)
   }
 
-  function getTranscriptOr(fallback: SessionOutcome): SessionOutcome {
+  function getTranscriptOrFallback(fallback: SessionOutcome): SessionOutcome {
     return alternatives.length > 0 ? { type: 'transcript', alternatives } : fallback
   }
 
-  function finish(sessionOutcome: SessionOutcome): void {
+  function finishSession(sessionOutcome: SessionOutcome): void {
     if (state === 'finished') return
     if (isRunning()) restartTimer(releaseRecognizer, END_TIMEOUT_MS)
     state = 'finished'
@@ -85,7 +85,7 @@ export function startRecognitionSession({
     const [previousTranscript] = alternatives
     alternatives = joinTranscripts(finalAlternatives, transcripts)
     if (isFinal) finalAlternatives = alternatives
-    if (state === 'listening') restartTimer(stop, SILENCE_TIMEOUT_MS)
+    if (state === 'listening') restartTimer(stopListening, SILENCE_TIMEOUT_MS)
 
     const [transcript] = alternatives
     if (transcript && transcript !== previousTranscript) onInterim(transcript)
@@ -93,15 +93,15 @@ export function startRecognitionSession({
 
   function handleError({ error }: ExpoSpeechRecognitionErrorEvent): void {
     const errorOutcome = classifyError(error, state === 'stopping')
-    finish(errorOutcome.type === 'cancelled' ? errorOutcome : getTranscriptOr(errorOutcome))
+    finishSession(errorOutcome.type === 'cancelled' ? errorOutcome : getTranscriptOrFallback(errorOutcome))
   }
 
   function handleEnd(): void {
-    finish(getTranscriptOr({ type: 'silence' }))
+    finishSession(getTranscriptOrFallback({ type: 'silence' }))
     releaseRecognizer()
   }
 
-  function start(): void {
+  function startListening(): void {
     if (state === 'finished') return releaseRecognizer()
     state = 'listening'
     subscriptions = [
@@ -109,31 +109,31 @@ export function startRecognitionSession({
       ExpoSpeechRecognitionModule.addListener('error', handleError),
       ExpoSpeechRecognitionModule.addListener('end', handleEnd),
     ]
-    restartTimer(stop, SILENCE_TIMEOUT_MS)
+    restartTimer(stopListening, SILENCE_TIMEOUT_MS)
     try {
       ExpoSpeechRecognitionModule.start(options)
     } catch (error) {
       logger.logError('Starting speech recognition failed', error)
-      finish({ type: 'unavailable' })
+      finishSession({ type: 'unavailable' })
     }
   }
 
-  function stop(): void {
-    if (state === 'queued') finish({ type: 'silence' })
+  function stopListening(): void {
+    if (state === 'queued') finishSession({ type: 'silence' })
     if (state !== 'listening') return
     state = 'stopping'
-    restartTimer(() => abortWith(getTranscriptOr({ type: 'silence' })), STOP_TIMEOUT_MS)
+    restartTimer(() => abortSession(getTranscriptOrFallback({ type: 'silence' })), STOP_TIMEOUT_MS)
     ExpoSpeechRecognitionModule.stop()
   }
 
-  function abortWith(sessionOutcome: SessionOutcome): void {
+  function abortSession(sessionOutcome: SessionOutcome): void {
     const wasRunning = isRunning()
-    finish(sessionOutcome)
+    finishSession(sessionOutcome)
     if (wasRunning) ExpoSpeechRecognitionModule.abort()
   }
 
-  void previousRelease.then(start)
-  return { outcome, release, isRunning, stop, abort: () => abortWith({ type: 'cancelled' }) }
+  void previousRelease.then(startListening)
+  return { outcome, release, isRunning, stop: stopListening, abort: () => abortSession({ type: 'cancelled' }) }
 }
 
 function classifyError(error: ExpoSpeechRecognitionErrorEvent['error'], isStopping: boolean): SessionOutcome {

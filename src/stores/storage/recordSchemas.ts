@@ -21,7 +21,8 @@ export const taskProgressSchema = v.pipe(
     mastered: v.boolean(),
     lastSeenAt: timestampSchema,
   }),
-  v.check((record) => record.correctCount <= record.attempts && record.mastered === record.streak >= MASTERY_STREAK),
+  v.check(({ correctCount, attempts }) => correctCount <= attempts),
+  v.check(({ mastered, streak }) => (mastered ? streak >= MASTERY_STREAK : streak < MASTERY_STREAK)),
 )
 
 export const lessonProgressSchema = v.object({

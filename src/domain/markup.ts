@@ -1,0 +1,4 @@
+/** Returns course text without its `**bold**` markup. */
+export function removeMarkup(text: string): string {
+  return text.replaceAll('**', '')
+}
