@@ -8,7 +8,7 @@ function getIntervalDays({ dueAt, reviewedAt }) {
   return differenceInHours(dueAt, reviewedAt) / 24
 }
 
-function reviewWhenDue(card, isCorrect) {
+function reviewDueCard(card, isCorrect) {
   return scheduleReview(card, isCorrect, new Date(card.dueAt))
 }
 
@@ -22,13 +22,13 @@ it.each([
 it('lengthens the interval after a correct review', () => {
   const card = scheduleReview(undefined, true, answeredAt)
 
-  expect(getIntervalDays(reviewWhenDue(card, true))).toBeGreaterThan(getIntervalDays(card))
+  expect(getIntervalDays(reviewDueCard(card, true))).toBeGreaterThan(getIntervalDays(card))
 })
 
 it('shortens the interval after a wrong review', () => {
-  const card = reviewWhenDue(scheduleReview(undefined, true, answeredAt), true)
+  const card = reviewDueCard(scheduleReview(undefined, true, answeredAt), true)
 
-  expect(getIntervalDays(reviewWhenDue(card, false))).toBeLessThan(getIntervalDays(card))
+  expect(getIntervalDays(reviewDueCard(card, false))).toBeLessThan(getIntervalDays(card))
 })
 
 it('does not lengthen the interval for a repetition on the same day', () => {

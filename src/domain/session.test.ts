@@ -96,16 +96,16 @@ describe('a transition that does not apply', () => {
 describe('resuming', () => {
   const secondTaskSession = addPick(advanceSession(buildCheckedSession([true], taskIds)), 'io#0')
 
-  function resumeWithout(session, ...removedIds) {
+  function resumeWithoutTasks(session, ...removedIds) {
     return resumeSession(session, (id) => (removedIds.includes(id) ? undefined : buildTask({ id })))
   }
 
   it('keeps the task, strip and results of a session saved while answering', () => {
-    expect(resumeWithout(secondTaskSession)).toEqual(secondTaskSession)
+    expect(resumeWithoutTasks(secondTaskSession)).toEqual(secondTaskSession)
   })
 
   it('opens the next task of a session saved after a check', () => {
-    expect(resumeWithout(buildCheckedSession([true], taskIds))).toMatchObject({
+    expect(resumeWithoutTasks(buildCheckedSession([true], taskIds))).toMatchObject({
       state: 'answering',
       index: 1,
       picks: [],
@@ -113,19 +113,19 @@ describe('resuming', () => {
   })
 
   it('finishes a session saved after its last check', () => {
-    expect(resumeWithout(buildCheckedSession([true, false, true], taskIds)).state).toBe('finished')
+    expect(resumeWithoutTasks(buildCheckedSession([true, false, true], taskIds)).state).toBe('finished')
   })
 
   it('drops the result of a removed task', () => {
-    expect(resumeWithout(secondTaskSession, '01-001').results).toEqual([])
+    expect(resumeWithoutTasks(secondTaskSession, '01-001').results).toEqual([])
   })
 
   it('stays on the open task when an earlier task was removed', () => {
-    expect(getCurrentTaskId(resumeWithout(secondTaskSession, '01-001'))).toBe('01-002')
+    expect(getCurrentTaskId(resumeWithoutTasks(secondTaskSession, '01-001'))).toBe('01-002')
   })
 
   it('opens the next task with an empty strip when the open task was removed', () => {
-    expect(resumeWithout(secondTaskSession, '01-002')).toMatchObject({
+    expect(resumeWithoutTasks(secondTaskSession, '01-002')).toMatchObject({
       taskIds: ['01-001', '01-003'],
       index: 1,
       picks: [],
@@ -133,11 +133,11 @@ describe('resuming', () => {
   })
 
   it('drops a picked tile that the task no longer has', () => {
-    expect(resumeWithout(pickTiles('gatto#0', 'io#0')).picks).toEqual(['io#0'])
+    expect(resumeWithoutTasks(pickTiles('gatto#0', 'io#0')).picks).toEqual(['io#0'])
   })
 
   it('returns null when every task was removed', () => {
-    expect(resumeWithout(secondTaskSession, ...taskIds)).toBeNull()
+    expect(resumeWithoutTasks(secondTaskSession, ...taskIds)).toBeNull()
   })
 })
 

@@ -4,7 +4,7 @@ import { planSession } from './sessionPlan'
 
 const course = buildCourse({ lessonCount: 2, tasksPerLesson: 12 })
 
-function planWithProgress(source, fields = {}) {
+function planTaskIds(source, fields = {}) {
   const progress = { ...EMPTY_PROGRESS, ...fields }
   return planSession(source, { course, progress, now: new Date('2027-01-14T12:00:00Z'), seed: 'seed' })
 }
@@ -20,25 +20,25 @@ it.each([
   { type: 'lesson', lessonId: 2 },
   { type: 'rule', ruleId: 'rule-2' },
 ])('takes a $type session from its own tasks', (source) => {
-  expect(planWithProgress(source).sort()).toEqual(course.lessons[1].taskIds.slice(0, 10))
+  expect(planTaskIds(source).sort()).toEqual(course.lessons[1].taskIds.slice(0, 10))
 })
 
 it('plans no tasks for an unknown lesson', () => {
-  expect(planWithProgress({ type: 'lesson', lessonId: 99 })).toEqual([])
+  expect(planTaskIds({ type: 'lesson', lessonId: 99 })).toEqual([])
 })
 
 describe.each(['due', 'mistakes', 'listening'])('a %s session', (type) => {
   it('has no tasks for a new learner', () => {
-    expect(planWithProgress({ type })).toEqual([])
+    expect(planTaskIds({ type })).toEqual([])
   })
 
   it('takes attempted tasks across lessons and skips unknown ids', () => {
     const progress = buildAttemptedProgress(['01-003', '02-005', '09-999'])
 
-    expect(planWithProgress({ type }, progress).sort()).toEqual(['01-003', '02-005'])
+    expect(planTaskIds({ type }, progress).sort()).toEqual(['01-003', '02-005'])
   })
 
   it('has at most ten tasks', () => {
-    expect(planWithProgress({ type }, buildAttemptedProgress(course.taskIds))).toHaveLength(10)
+    expect(planTaskIds({ type }, buildAttemptedProgress(course.taskIds))).toHaveLength(10)
   })
 })

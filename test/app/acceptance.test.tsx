@@ -7,7 +7,7 @@ import { LEARNERS } from '../../dev/learners'
 import { getLessonCard, getStoredValue, launchApp, NOW, restartApp } from './harness/app'
 import { pressBackButton } from './harness/device'
 import * as exercise from './harness/exercise'
-import { advanceTime, getHeading, tap, tapButton, tapRadio, tapSwitch } from './harness/gestures'
+import { advanceTime, getHeading, tapButton, tapElement, tapRadio, tapSwitch } from './harness/gestures'
 
 function expectEmptyLessonList() {
   const cards = screen.getAllByTestId('lesson-card')
@@ -146,7 +146,7 @@ it('10. Resume: «Продолжить» opens task 4 with the earlier results i
   const fourthTask = exercise.getShownTask()
 
   await restartApp(services)
-  await tap(getLessonCard(1))
+  await tapElement(getLessonCard(1))
   await tapButton('Продолжить')
 
   expect(exercise.getPosition()).toBe('Задание 4 из 10')

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from 'expo-router/testing-library'
 import * as fc from 'fast-check'
 import { buildProgressMap } from '@test/builders'
 import { launchApp } from './harness/app'
-import { getButton, getHeading, getText, tap, tapButton, tapRadio, typeText } from './harness/gestures'
+import { getButton, getHeading, getText, tapButton, tapElement, tapRadio, typeText } from './harness/gestures'
 
 const url = '/dictionary'
 const SEARCH_LABEL = 'Поиск слова'
@@ -41,9 +41,14 @@ describe('search', () => {
     expect(getHeadwords().slice(0, 2).sort()).toEqual(['essere', 'sei'])
   })
 
-  it('says that nothing matches and leads back to all words', async () => {
+  it('says that nothing matches', async () => {
     await launchSearch('xyz')
+
     expect(getHeading('Ничего не нашлось')).toBeOnTheScreen()
+  })
+
+  it('returns to all words from a search without a match', async () => {
+    await launchSearch('xyz')
 
     await tapButton('Показать все слова')
 
@@ -113,8 +118,8 @@ describe('a word', () => {
   it('opens to its forms and to sentences from the course, each with audio', async () => {
     const { speaker } = await launchSearch('parlare')
 
-    await tap(getRows()[0])
-    await tap(screen.getByText('parliamo'))
+    await tapElement(getRows()[0])
+    await tapElement(screen.getByText('parliamo'))
     await tapButton('Прослушать: Tu parli italiano.')
 
     expect(speaker.getSpokenTexts()).toEqual(['parliamo', 'Tu parli italiano.'])
@@ -123,7 +128,7 @@ describe('a word', () => {
   it('has examples of its own meaning when it is a homograph', async () => {
     await launchSearch('шесть')
 
-    await tap(getRows()[0])
+    await tapElement(getRows()[0])
 
     expect(getButton('Прослушать: Non posso venire alle sei.')).toBeOnTheScreen()
     expect(screen.queryByText('Ты дома?')).toBeNull()

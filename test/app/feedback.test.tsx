@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library'
 import { launchApp, restartApp } from './harness/app'
 import { describeOnAndroid, pressBackButton } from './harness/device'
 import { ADVANCE_TIMEOUT_MS, getStripLabels, launchSession, submitTokens } from './harness/exercise'
-import { advanceTime, doubleTap, getButton, tapButton, tapRadio, typeText } from './harness/gestures'
+import { advanceTime, doubleTapElement, getButton, tapButton, tapRadio, typeText } from './harness/gestures'
 
 const url = '/feedback'
 const FIELD_LABEL = 'Идея или замечание'
@@ -62,7 +62,7 @@ describe('sending', () => {
     const { mailer } = await launchApp({ url, feedbackDraft })
     jest.spyOn(mailer, 'compose').mockReturnValue(new Promise(() => {}))
 
-    await doubleTap(getButton('Отправить'))
+    await doubleTapElement(getButton('Отправить'))
 
     expect(mailer.compose).toHaveBeenCalledTimes(1)
   })
@@ -101,10 +101,17 @@ describe('draft', () => {
     expect(screen.getByRole('radio', { name: '3' })).toBeChecked()
   })
 
-  it('stays after the composer opened, until the learner deletes it', async () => {
+  it('stays after the composer opened', async () => {
+    await launchApp({ url, feedbackDraft })
+
+    await tapButton('Отправить')
+
+    expect(getField()).toHaveDisplayValue(feedbackDraft.text)
+  })
+
+  it('is cleared by «Удалить черновик»', async () => {
     await launchApp({ url, feedbackDraft })
     await tapButton('Отправить')
-    expect(getField()).toHaveDisplayValue(feedbackDraft.text)
 
     await tapButton('Удалить черновик')
 

@@ -13,7 +13,7 @@ function getCounterLabels() {
   return [getButton(/подряд$/), getButton(/^Цель дня/)].map((counter) => counter.props.accessibilityLabel)
 }
 
-async function returnAt(clock, time) {
+async function reopenAppAt(clock, time) {
   await enterBackground()
   clock.currentTime = time
   await enterForeground()
@@ -22,9 +22,14 @@ async function returnAt(clock, time) {
 afterEach(restoreTimeZone)
 
 describe('«Успехи»', () => {
-  it('says what will appear on a fresh install and leads to the lessons', async () => {
+  it('says what will appear on a fresh install', async () => {
     await launchApp({ url })
+
     expect(getHeading('Всё впереди')).toBeOnTheScreen()
+  })
+
+  it('leads to the lessons on a fresh install', async () => {
+    await launchApp({ url })
 
     await tapButton('К урокам')
 
@@ -49,9 +54,14 @@ describe('«Успехи»', () => {
     expect(screen.getAllByRole('img', { name: '14 января: 13 ответов' })).toHaveLength(2)
   })
 
-  it('pages the calendar to earlier months only', async () => {
-    await launchApp({ url, dailyAnswerCounts: buildActivity(15, NOW) })
+  it('does not page the calendar past the current month', async () => {
+    await launchApp({ url, dailyAnswerCounts })
+
     expect(getButton('Следующий месяц')).toBeDisabled()
+  })
+
+  it('pages the calendar to an earlier month', async () => {
+    await launchApp({ url, dailyAnswerCounts: buildActivity(15, NOW) })
 
     await tapButton('Предыдущий месяц')
 
@@ -109,7 +119,7 @@ describe('counters above the lessons', () => {
   it('ends the streak after a whole day without an answer', async () => {
     const { clock } = await launchApp({ dailyAnswerCounts })
 
-    await returnAt(clock, new Date(2027, 0, 16, 0, 1))
+    await reopenAppAt(clock, new Date(2027, 0, 16, 0, 1))
 
     expect(getCounterLabels()).toEqual(['0 дней подряд', 'Цель дня: 0 из 20'])
   })
@@ -117,7 +127,7 @@ describe('counters above the lessons', () => {
   it('keeps the streak when the clock is set back', async () => {
     const { clock } = await launchApp({ dailyAnswerCounts })
 
-    await returnAt(clock, new Date(2027, 0, 13, 12))
+    await reopenAppAt(clock, new Date(2027, 0, 13, 12))
 
     expect(getButton('3 дня подряд')).toBeOnTheScreen()
   })
@@ -126,7 +136,7 @@ describe('counters above the lessons', () => {
     setTimeZone('Europe/Rome')
     const { clock } = await launchApp({ dailyAnswerCounts: buildActivity(3, new Date(2027, 2, 28, 23, 30)) })
 
-    await returnAt(clock, new Date(2027, 2, 29, 0, 30))
+    await reopenAppAt(clock, new Date(2027, 2, 29, 0, 30))
 
     expect(getCounterLabels()).toEqual(['3 дня подряд', 'Цель дня: 0 из 20'])
   })
@@ -136,7 +146,7 @@ describe('counters above the lessons', () => {
     const { clock } = await launchApp({ dailyAnswerCounts: buildActivity(3, new Date(2027, 0, 14, 12)) })
 
     setTimeZone('Asia/Vladivostok')
-    await returnAt(clock, new Date('2027-01-14T20:00:00Z'))
+    await reopenAppAt(clock, new Date('2027-01-14T20:00:00Z'))
 
     expect(getCounterLabels()).toEqual(['3 дня подряд', 'Цель дня: 0 из 20'])
   })

@@ -1,10 +1,10 @@
 import { screen } from 'expo-router/testing-library'
 import { getTask } from '@/content/course'
 import { buildProgressMap, buildReviewCard } from '@test/builders'
-import { getLessonCard, getStoredValue, launchApp, removeVoice } from './harness/app'
+import { getLessonCard, launchApp } from './harness/app'
 import { enterBackground, enterForeground } from './harness/device'
 import * as exercise from './harness/exercise'
-import { getShownTask, getVerdict, NEGATION_TASK, playTasks, submitTokens } from './harness/exercise'
+import { getShownTask, NEGATION_TASK, playTasks } from './harness/exercise'
 import { getButton, getHeading, queryButton, tapButton, tapTab } from './harness/gestures'
 
 const url = '/review'
@@ -44,15 +44,32 @@ describe('due sentences', () => {
     expect(exercise.getPosition()).toBe('Задание 1 из 2')
   })
 
-  it('says when the next review is once all are answered', async () => {
+  async function answerDueTasks() {
     await launchApp({ url, reviewCards })
     await tapButton('Повторить')
     await playTasks([true, true])
+  }
+
+  it('offers no «Ещё раз» once all are answered', async () => {
+    await answerDueTasks()
+
+    expect(getButton('К повторению')).toBeOnTheScreen()
     expect(queryButton('Ещё раз')).toBeNull()
+  })
+
+  it('says when the next review is once all are answered', async () => {
+    await answerDueTasks()
 
     await tapButton('К повторению')
 
     expect(screen.getByText('Следующее повторение — завтра')).toBeOnTheScreen()
+  })
+
+  it('removes their count from the tab once all are answered', async () => {
+    await answerDueTasks()
+
+    await tapButton('К повторению')
+
     expect(screen.getByRole('tab', { name: 'Повторение' })).toBeOnTheScreen()
   })
 
@@ -68,12 +85,20 @@ describe('due sentences', () => {
     expect(getLessonCard(1)).toHaveAccessibleName(/Освоено 1 из 60$/)
   })
 
-  it('asks «Закончить повторение?» and saves no session', async () => {
+  it('asks «Закончить повторение?» before leaving', async () => {
+    await launchApp({ url, reviewCards })
+    await tapButton('Повторить')
+
+    await tapButton('Завершить')
+
+    expect(getHeading('Закончить повторение?')).toBeOnTheScreen()
+  })
+
+  it('leaves without saving a session', async () => {
     const services = await launchApp({ url, reviewCards })
     await tapButton('Повторить')
 
     await tapButton('Завершить')
-    expect(getHeading('Закончить повторение?')).toBeOnTheScreen()
     await tapButton('Закончить')
 
     expect(screen).toHavePathname(url)
@@ -109,81 +134,19 @@ describe('«Мои ошибки»', () => {
 })
 
 describe('«Трудные правила»', () => {
-  it('trains a rule with under 80% from five answers', async () => {
-    const taskProgress = buildProgressMap([{ taskId: NEGATION_TASK.id, attempts: 5, correctCount: 3 }])
+  const taskProgress = buildProgressMap([{ taskId: NEGATION_TASK.id, attempts: 5, correctCount: 3 }])
+
+  it('lists a rule with under 80% from five answers', async () => {
     await launchApp({ url, taskProgress })
+
     expect(screen.getByText('Урок 1 · верно 60%')).toBeOnTheScreen()
+  })
+
+  it('starts a session of the chosen rule', async () => {
+    await launchApp({ url, taskProgress })
 
     await tapButton('Тренировать: Отрицание с non')
 
     expect(getShownTask().ruleId).toBe(NEGATION_TASK.ruleId)
-  })
-})
-
-describe('«На слух»', () => {
-  const taskProgress = buildProgressMap([{ taskId: NEGATION_TASK.id }])
-
-  async function launchListeningReview() {
-    const services = await launchApp({ url, taskProgress })
-    await tapButton(/^На слух/)
-    return services
-  }
-
-  it('speaks the sentence and shows the Russian only after the check', async () => {
-    const { speaker } = await launchListeningReview()
-    expect(speaker.getSpokenTexts()).toEqual(['Io non ballo.'])
-    expect(screen.queryByText(NEGATION_TASK.promptRu)).toBeNull()
-
-    await submitTokens(['io', 'non', 'ballo'])
-
-    expect(screen.getByText(NEGATION_TASK.promptRu)).toBeOnTheScreen()
-  })
-
-  it('replays slowly', async () => {
-    const { speaker } = await launchListeningReview()
-
-    await tapButton('Медленно')
-
-    expect(speaker.utterances.at(-1)).toMatchObject({ text: 'Io non ballo.', rate: 0.5 })
-  })
-
-  it('speaks the next sentence without cutting it off', async () => {
-    const { speaker } = await launchApp({ url, taskProgress: buildProgressMap([{}, { taskId: '01-002' }]) })
-    await tapButton(/^На слух/)
-    await submitTokens([exercise.getPoolWords()[0]])
-    await tapButton('Проверить')
-    await tapButton('Пауза')
-    const speak = jest.spyOn(speaker, 'speak').mockImplementation(() => {})
-    const stop = jest.spyOn(speaker, 'stop')
-
-    await tapButton('Далее')
-
-    expect(speak.mock.invocationCallOrder[0]).toBeGreaterThan(Math.max(...stop.mock.invocationCallOrder))
-  })
-
-  it('accepts only the sentence as spoken', async () => {
-    await launchListeningReview()
-    await submitTokens(['non', 'ballo'])
-
-    await tapButton('Проверить')
-
-    expect(getVerdict()).toBe('wrong')
-  })
-
-  it('counts toward the daily goal only', async () => {
-    const services = await launchListeningReview()
-
-    await submitTokens(['io', 'non', 'ballo'])
-
-    expect(getStoredValue(services, 'dailyAnswerCounts').countsByDay).toEqual({ '2027-01-14': 1 })
-    expect(getStoredValue(services, 'taskProgress')).toEqual(taskProgress)
-  })
-
-  it('needs a voice', async () => {
-    await launchApp({ url, taskProgress, configureServices: removeVoice })
-
-    await tapButton('На слух. Нужен итальянский голос')
-
-    expect(getButton('Открыть настройки')).toBeOnTheScreen()
   })
 })

@@ -59,12 +59,19 @@ describe('theme', () => {
 })
 
 describe('speech rate', () => {
-  it('speaks a sample at the chosen rate and shows that rate', async () => {
+  it('speaks a sample at the chosen rate', async () => {
     const { speaker } = await launchApp({ url })
 
     await slideRateTo(0.7000000476)
 
     expect(speaker.utterances).toMatchObject([{ text: 'Ciao! Parliamo italiano.', rate: 0.7 }])
+  })
+
+  it('shows the chosen rate', async () => {
+    await launchApp({ url })
+
+    await slideRateTo(0.7000000476)
+
     expect(screen.getByText('0,7×')).toBeOnTheScreen()
   })
 

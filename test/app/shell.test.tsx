@@ -21,11 +21,18 @@ describe('without an Italian voice', () => {
     expect(screen.queryByText(VOICE_NOTICE)).toBeNull()
   })
 
-  it("leads from the notice to the platform's steps and its settings", async () => {
-    const { speaker } = await launchApp({ configureServices: removeVoice })
+  it("leads from the notice to the platform's installation steps", async () => {
+    await launchApp({ configureServices: removeVoice })
 
     await tapButton('Установить голос')
+
     expect(screen.getByText(Platform.OS === 'ios' ? /Устный контент/ : /синтеза речи/)).toBeOnTheScreen()
+  })
+
+  it('leads from the installation steps to the system settings', async () => {
+    const { speaker } = await launchApp({ configureServices: removeVoice })
+    await tapButton('Установить голос')
+
     await tapButton('Открыть настройки')
 
     expect(speaker.settingsOpenCount).toBe(1)
@@ -68,7 +75,7 @@ describe('storage faults', () => {
     expect(within(getLessonCard(1)).getByText('0%')).toBeOnTheScreen()
   })
 
-  it('warns after three failed writes in a row, until it is dismissed', async () => {
+  it('warns at the third failed write in a row', async () => {
     const { keyValueStore } = await launchSession()
     keyValueStore.failNext('set', Infinity)
     await playTasks([true])
@@ -77,19 +84,39 @@ describe('storage faults', () => {
     await answerTask()
 
     expect(screen.getByText(SAVE_WARNING)).toBeOnTheScreen()
-    await tapButton('Понятно')
-    expect(screen.queryByText(SAVE_WARNING)).toBeNull()
   })
 
-  it('saves the earlier answers and removes the warning once a write succeeds', async () => {
+  /** The check, the advance and the next check write once each. */
+  async function failThreeWrites() {
     const services = await launchSession()
     services.keyValueStore.failNext('set', 3)
     await playTasks([true])
     await answerTask()
+    expect(screen.getByText(SAVE_WARNING)).toBeOnTheScreen()
+    return services
+  }
+
+  it('removes the warning when it is dismissed', async () => {
+    await failThreeWrites()
+
+    await tapButton('Понятно')
+
+    expect(screen.queryByText(SAVE_WARNING)).toBeNull()
+  })
+
+  it('removes the warning once a write succeeds', async () => {
+    await failThreeWrites()
 
     await enterBackground()
 
     expect(screen.queryByText(SAVE_WARNING)).toBeNull()
+  })
+
+  it('saves the earlier answers once a write succeeds', async () => {
+    const services = await failThreeWrites()
+
+    await enterBackground()
+
     expect(getStoredValue(services, 'taskProgress')[NEGATION_TASK.id].attempts).toBe(1)
   })
 })
@@ -114,18 +141,28 @@ describe('error screens', () => {
     expect(getLessonCard(1)).toBeOnTheScreen()
   })
 
-  it('logs a render error and leads home', async () => {
-    const { clock, logger } = await launchApp(ACTIVE_LEARNER)
+  async function causeRenderError() {
+    const services = await launchApp(ACTIVE_LEARNER)
     // React reports each error that a boundary catches.
     console.error.mockImplementation(() => {})
-    clock.currentTime = new Date(NaN)
+    services.clock.currentTime = new Date(NaN)
     await tapTab('Успехи')
-    expect(getHeading('Что-то пошло не так')).toBeOnTheScreen()
-    expect(logger.messages).toEqual(['Rendering failed'])
     console.error.mockRestore()
     jest.spyOn(console, 'error')
+    services.clock.currentTime = NOW
+    return services
+  }
 
-    clock.currentTime = NOW
+  it('logs a render error', async () => {
+    const { logger } = await causeRenderError()
+
+    expect(logger.messages).toEqual(['Rendering failed'])
+  })
+
+  it('leads home from a render error', async () => {
+    await causeRenderError()
+    expect(getHeading('Что-то пошло не так')).toBeOnTheScreen()
+
     await tapButton('К урокам')
 
     expect(getButton(/^Продолжить урок 2/)).toBeOnTheScreen()

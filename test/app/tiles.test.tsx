@@ -9,13 +9,13 @@ import * as exercise from './harness/exercise'
 import { getPoolTile, getStripLabels, getVerdict, launchSession, submitTokens } from './harness/exercise'
 import {
   advanceTime,
-  doubleTap,
+  doubleTapElement,
   getAncestors,
   getButton,
-  longPress,
+  longPressElement,
   queryButton,
-  tap,
   tapButton,
+  tapElement,
 } from './harness/gestures'
 
 describe('picking', () => {
@@ -49,7 +49,7 @@ describe('picking', () => {
     await launchSession({ taskIds: ['05-047'] })
     const tiles = exercise.getPoolTiles('la')
 
-    await tap(tiles[tileIndex])
+    await tapElement(tiles[tileIndex])
 
     expect(tiles[tileIndex]).toBeDisabled()
     expect(tiles[1 - tileIndex]).toBeEnabled()
@@ -61,7 +61,7 @@ describe('picking', () => {
     await launchSession()
     await submitTokens(['io', 'non'])
 
-    await tap(screen.getAllByTestId('strip-tile')[0])
+    await tapElement(screen.getAllByTestId('strip-tile')[0])
 
     expect(getStripLabels()).toEqual(['non'])
     expect(getPoolTile('io')).toBeEnabled()
@@ -80,7 +80,7 @@ describe('picking', () => {
   it('picks once on a double tap', async () => {
     await launchSession()
 
-    await doubleTap(getPoolTile('io'))
+    await doubleTapElement(getPoolTile('io'))
 
     expect(getStripLabels()).toEqual(['io'])
   })
@@ -90,20 +90,27 @@ describe('picking', () => {
     await launchSession()
     await submitTokens(['io', 'non'])
 
-    await doubleTap(getFirstTile(), getFirstTile)
+    await doubleTapElement(getFirstTile(), getFirstTile)
 
     expect(getStripLabels()).toEqual(['non'])
   })
 
-  it('shows the gloss for a moment on a long press, and picks nothing', async () => {
+  it('shows the gloss for 3.5 s on a long press', async () => {
     await launchSession()
 
-    await longPress(getPoolTile('ballo'))
+    await longPressElement(getPoolTile('ballo'))
 
     expect(screen.getByText('я танцую')).toBeOnTheScreen()
-    expect(getStripLabels()).toEqual([])
     await advanceTime(3500)
     expect(screen.queryByText('я танцую')).toBeNull()
+  })
+
+  it('picks nothing on a long press', async () => {
+    await launchSession()
+
+    await longPressElement(getPoolTile('ballo'))
+
+    expect(getStripLabels()).toEqual([])
   })
 
   it('renders only the strip, the controls and the tapped tile', async () => {
@@ -113,7 +120,7 @@ describe('picking', () => {
     // An element gets a new props object each time its parent renders.
     const propsBefore = new Map(screen.UNSAFE_root.findAll(() => true).map((element) => [element, element.props]))
 
-    await tap(getPoolTile('io'))
+    await tapElement(getPoolTile('io'))
 
     const renderedElements = screen.UNSAFE_root.findAll((element) => element.props !== propsBefore.get(element))
     const regionIndexes = renderedElements.map((element) =>
@@ -170,7 +177,7 @@ describe('checking', () => {
     const services = await launchSession({ settings: { autoCheck: false, autoAdvance: false } })
     await submitTokens(['non', 'ballo'])
 
-    await doubleTap(getButton('Проверить'), () => getButton('Далее'))
+    await doubleTapElement(getButton('Проверить'), () => getButton('Далее'))
 
     expect(getVerdict()).toBe('correct')
     expect(getStoredValue(services, 'taskProgress')[exercise.NEGATION_TASK.id].attempts).toBe(1)

@@ -1,6 +1,4 @@
-import { tasks } from '@/content/course'
 import { alignAnswer } from '@/domain/alignment'
-import { getAcceptedAnswers } from '@/domain/answer'
 import { NO_MILESTONES } from '@/domain/learnerProgress'
 import { addPick, checkPicks, createSession } from '@/domain/session'
 import { getTileIdsForWords } from '@/domain/tiles'
@@ -8,14 +6,7 @@ import { getTileWord } from '@/domain/tokens'
 import { createStores } from '@/stores/createStores'
 import { createFakeServices } from '@test/fakes/createFakeServices'
 import { getExerciseState, getSession, pickTokens } from '@test/fixtures/appDriver'
-
-const answers = tasks.flatMap((task) => getAcceptedAnswers(task).map((tokens) => ({ task, tokens })))
-
-const substitutions = answers.flatMap(({ task, tokens }) =>
-  tokens.flatMap((_, index) =>
-    task.distractors.map((distractor) => ({ task, tokens: tokens.with(index, distractor) })),
-  ),
-)
+import { ACCEPTED_ANSWERS, SUBSTITUTED_ANSWERS } from './courseAnswers'
 
 /** Taps the tiles of `tokens` in a session of `task` alone. Returns the verdict, or undefined without a check. */
 function getVerdict({ task, tokens }, { autoCheck }) {
@@ -32,7 +23,7 @@ function getVerdict({ task, tokens }, { autoCheck }) {
 }
 
 /** Skips the stores, whose scoring would take most of the time for this many cases. */
-function checkInSession({ task, tokens }) {
+function isCorrectInSession({ task, tokens }) {
   const session = getTileIdsForWords(task, tokens.map(getTileWord)).reduce(addPick, createSession('1', [task.id]))
   return checkPicks(session, task).results[0].correct
 }
@@ -42,17 +33,17 @@ function describeCase({ task, tokens }) {
 }
 
 it.each([true, false])('accepts every accepted answer of every task when autoCheck is %s', (autoCheck) => {
-  const rejectedAnswers = answers.filter((answer) => getVerdict(answer, { autoCheck }) !== true)
+  const rejectedAnswers = ACCEPTED_ANSWERS.filter((answer) => getVerdict(answer, { autoCheck }) !== true)
 
   expect(rejectedAnswers.map(describeCase)).toEqual([])
 })
 
 it('rejects every accepted answer with any one word replaced by a distractor', () => {
-  expect(substitutions.filter(checkInSession).map(describeCase)).toEqual([])
+  expect(SUBSTITUTED_ANSWERS.filter(isCorrectInSession).map(describeCase)).toEqual([])
 })
 
 it('marks only the distractor as wrong when it replaces one word', () => {
-  const wronglyMarked = substitutions.filter(({ task, tokens }) =>
+  const wronglyMarked = SUBSTITUTED_ANSWERS.filter(({ task, tokens }) =>
     alignAnswer(task, tokens).marks.some(
       (mark) => mark.type !== 'gap' && (mark.type === 'wrong') !== task.distractors.includes(tokens[mark.index]),
     ),

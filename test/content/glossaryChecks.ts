@@ -1,5 +1,5 @@
 import * as v from 'valibot'
-import { getTileWord } from '@/domain/tokens'
+import { createTiles, getWords } from '@/domain/tiles'
 
 const wordSchema = v.pipe(v.string(), v.regex(/^[A-Za-zàèéìòù][a-zàèéìòù']*$/, 'Expected one Italian word'))
 
@@ -18,7 +18,7 @@ const entrySchema = v.strictObject({
 })
 
 function getTileWords(task) {
-  return [...task.answerTokens, ...task.distractors].map(getTileWord)
+  return getWords(createTiles(task))
 }
 
 /** Returns one message per schema violation, prefixed with the lemma of its entry. */

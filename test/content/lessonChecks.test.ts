@@ -1,5 +1,5 @@
 import { findDuplicates, findLessonDefects } from './lessonChecks'
-import { changeFirstTask, changeTasks, validLesson } from './plantedDefects'
+import { changeFirstTask, changeTasks, validLesson } from './lessonMutations'
 
 const { rules, tasks } = validLesson
 

@@ -1,5 +1,5 @@
 import { findSchemaDefects } from './lessonSchema'
-import { changeFirstRule, changeFirstTask, validLesson } from './plantedDefects'
+import { changeFirstRule, changeFirstTask, validLesson } from './lessonMutations'
 
 it.each([
   ['form', 'question'],

@@ -1,4 +1,4 @@
-import { changeFirstRule, changeFirstTask, validLesson } from './plantedDefects'
+import { changeFirstRule, changeFirstTask, validLesson } from './lessonMutations'
 import { createSpellChecker, findGlossaryMisspellings, findLessonMisspellings } from './spellingChecks'
 
 let findMisspellings

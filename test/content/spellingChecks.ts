@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import { loadModule } from 'hunspell-asm'
 import { getAcceptedAnswers } from '@/domain/answer'
+import { removeMarkup } from '@/domain/markup'
 import { isElided, joinTokens } from '@/domain/tokens'
 import allowlist from './spellingAllowlist.json'
 
@@ -35,7 +36,7 @@ export async function createSpellChecker() {
   }
 
   return function findMisspellings(text) {
-    const words = text.replaceAll('**', '').replace(AFFIX, ' ').replace(GENDER_ABBREVIATION, ' ').match(WORD) ?? []
+    const words = removeMarkup(text).replace(AFFIX, ' ').replace(GENDER_ABBREVIATION, ' ').match(WORD) ?? []
     return words.filter((word) => !isSpelledCorrectly(word))
   }
 }

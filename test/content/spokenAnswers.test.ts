@@ -1,9 +1,7 @@
-import { tasks } from '@/content/course'
 import { getAcceptedAnswers, isAnswerCorrect } from '@/domain/answer'
 import { matchTranscript } from '@/domain/transcript/matchTranscript'
-import { formatNames, formatShiftedTimes, formatTranscript } from './transcriptFormats'
-
-const answers = tasks.flatMap((task) => getAcceptedAnswers(task).map((tokens) => ({ task, tokens })))
+import { ACCEPTED_ANSWERS, SUBSTITUTED_ANSWERS } from './courseAnswers'
+import { FORMAT_NAMES, formatShiftedTimes, formatTranscript } from './transcriptFormats'
 
 /** Declared apart from the matcher's own key, so that a defect there cannot exempt a distractor from the test. */
 function getPronunciation(tokens) {
@@ -15,13 +13,8 @@ function getPronunciation(tokens) {
     .replaceAll('emezza', 'emezzo')
 }
 
-/** Returns `tokens` with one word replaced by a distractor, in each way that sounds like no accepted answer. */
-function getDistractorSubstitutions({ task, tokens }) {
-  const acceptedPronunciations = getAcceptedAnswers(task).map(getPronunciation)
-  return tokens
-    .flatMap((_, index) => task.distractors.map((distractor) => tokens.with(index, distractor)))
-    .filter((wrongTokens) => !acceptedPronunciations.includes(getPronunciation(wrongTokens)))
-    .map((wrongTokens) => ({ task, tokens: wrongTokens }))
+function isHomophoneOfAnswer({ task, tokens }) {
+  return getAcceptedAnswers(task).map(getPronunciation).includes(getPronunciation(tokens))
 }
 
 function isCorrect({ task, transcript }) {
@@ -36,8 +29,11 @@ function describeCase({ task, transcript }) {
   return `${task.id}: ${transcript}`
 }
 
-it.each(formatNames)('accepts every answer of the course written as %s', (formatName) => {
-  const cases = answers.map(({ task, tokens }) => ({ task, transcript: formatTranscript(task, tokens, formatName) }))
+it.each(FORMAT_NAMES)('accepts every answer of the course written as %s', (formatName) => {
+  const cases = ACCEPTED_ANSWERS.map(({ task, tokens }) => ({
+    task,
+    transcript: formatTranscript(task, tokens, formatName),
+  }))
 
   const rejectedCases = cases.filter((spokenCase) => !isCorrect(spokenCase) || hasUnmatchedWords(spokenCase))
 
@@ -47,18 +43,20 @@ it.each(formatNames)('accepts every answer of the course written as %s', (format
 it.each(['punctuated text', 'digits and a trailing euro sign'])(
   'rejects every answer with a differently sounding distractor written as %s',
   (formatName) => {
-    const cases = answers
-      .flatMap(getDistractorSubstitutions)
-      .map(({ task, tokens }) => ({ task, transcript: formatTranscript(task, tokens, formatName) }))
+    const cases = SUBSTITUTED_ANSWERS.filter((answer) => !isHomophoneOfAnswer(answer)).map(({ task, tokens }) => ({
+      task,
+      transcript: formatTranscript(task, tokens, formatName),
+    }))
 
     expect(cases.filter(isCorrect).map(describeCase)).toEqual([])
   },
 )
 
 it.each([-60, -5, 15, 60])('rejects every clock time that is off by %i minutes', (offsetMinutes) => {
-  const cases = answers
-    .map(({ task, tokens }) => ({ task, transcript: formatShiftedTimes(task, tokens, offsetMinutes) }))
-    .filter(({ transcript }) => /\d:\d/.test(transcript))
+  const cases = ACCEPTED_ANSWERS.map(({ task, tokens }) => ({
+    task,
+    transcript: formatShiftedTimes(task, tokens, offsetMinutes),
+  })).filter(({ transcript }) => /\d:\d/.test(transcript))
 
   expect(cases.length).toBeGreaterThan(0)
   expect(cases.filter(isCorrect).map(describeCase)).toEqual([])

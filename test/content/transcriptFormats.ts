@@ -21,16 +21,16 @@ function replaceClockTimes(sentence, formatTime) {
   })
 }
 
-function formatClock(hour, minutes, separator) {
+function formatClockTime(hour, minutes, separator) {
   return new Date(Date.UTC(2000, 0, 1, hour, minutes)).toISOString().slice(11, 16).replace(':', separator)
 }
 
 function format12HourClock(hour, minutes) {
-  return formatClock(hour, minutes, ':').replace(/^0(?=[1-9])/, '')
+  return formatClockTime(hour, minutes, ':').replace(/^0(?=[1-9])/, '')
 }
 
 function format24HourClock(hour, minutes) {
-  return formatClock(hour % 12 === 0 ? hour : hour + 12, minutes, '.')
+  return formatClockTime(hour % 12 === 0 ? hour : hour + 12, minutes, '.')
 }
 
 function formatHourAndMinutes(hour, minutes) {
@@ -69,7 +69,7 @@ const FORMATS = {
   'separate hour and minute digits': (sentence) => replaceClockTimes(sentence, formatHourAndMinutes),
 }
 
-export const formatNames = Object.keys(FORMATS)
+export const FORMAT_NAMES = Object.keys(FORMATS)
 
 export function formatTranscript(task, tokens, formatName) {
   return FORMATS[formatName](formatSentence(tokens, task.promptRu))

@@ -47,7 +47,7 @@ class VerdictLog {
   }
 
   applyReset(name, index) {
-    if (name === 'resetAll') this.verdictsByTaskId.clear()
+    if (name === 'resetProgress') this.verdictsByTaskId.clear()
     if (name === 'resetLesson') for (const taskId of selectLesson(index).taskIds) this.verdictsByTaskId.delete(taskId)
   }
 
@@ -72,10 +72,10 @@ async function runSequence(actions) {
   startLesson(app)
 
   for (const [name, index] of actions) {
-    if (name === 'restart') {
+    if (name === 'restartApp') {
       jest.clearAllTimers()
       app = await restartApp(app)
-      // A session id includes the time, which never stands still over a real restart.
+      // A session id includes the time, which always advances during a real restart.
       app.services.clock.currentTime = new Date(app.services.clock.currentTime.getTime() + 1)
       log.observeApp(app)
     } else {

@@ -22,26 +22,31 @@ function getTranscript(task, index) {
 }
 
 /** Returns an action that does nothing without an exercise. */
-function requireTask(runAction) {
-  return (app, index) => getSession(app) && runAction(app, index, getOpenTask(app))
+function createTaskAction(runWithTask) {
+  return (app, index) => getSession(app) && runWithTask(app, index, getOpenTask(app))
 }
 
 /** Each action takes the app and an arbitrary natural number that selects its argument. */
 const ACTIONS = {
-  start: (app, index) => startLesson(app, selectLesson(index).id),
-  resume: (app, index) => getExerciseState(app).resume(selectLesson(index).id),
-  review: (app, index) => getExerciseState(app).start({ type: selectItem(['due', 'mistakes', 'listening'], index) }),
-  pick: requireTask((app, index, task) => getExerciseState(app).pickTile(selectItem(createTiles(task), index).id)),
-  returnTile: requireTask((app, index) => getExerciseState(app).returnTile(selectItem(getSession(app).picks, index))),
-  back: (app) => getExerciseState(app).undoPick() || app.actions.leaveExercise(),
-  undo: (app) => getExerciseState(app).undoPick(),
-  check: (app) => getExerciseState(app).check(),
-  answer: requireTask((app, index) => answerTask(app, index % 4 !== 0)),
-  advance: (app) => getExerciseState(app).advance(),
+  startLesson: (app, index) => startLesson(app, selectLesson(index).id),
+  resumeLesson: (app, index) => getExerciseState(app).resume(selectLesson(index).id),
+  startReview: (app, index) =>
+    getExerciseState(app).start({ type: selectItem(['due', 'mistakes', 'listening'], index) }),
+  pickTile: createTaskAction((app, index, task) =>
+    getExerciseState(app).pickTile(selectItem(createTiles(task), index).id),
+  ),
+  returnTile: createTaskAction((app, index) =>
+    getExerciseState(app).returnTile(selectItem(getSession(app).picks, index)),
+  ),
+  pressBackButton: (app) => getExerciseState(app).undoPick() || app.actions.leaveExercise(),
+  undoPick: (app) => getExerciseState(app).undoPick(),
+  checkAnswer: (app) => getExerciseState(app).check(),
+  answerTask: createTaskAction((app, index) => answerTask(app, index % 4 !== 0)),
+  advanceSession: (app) => getExerciseState(app).advance(),
   speakAndAdvance: (app) => app.speechStore.getState().speak('Ciao!', { onEnd: getExerciseState(app).advance }),
   toggleMicrophone: (app) => void getVoiceState(app).toggleListening(),
-  hearInterim: requireTask((app, index, task) => app.services.recognizer.emitInterim(getTranscript(task, index))),
-  hearTranscript: requireTask((app, index, task) =>
+  emitInterim: createTaskAction((app, index, task) => app.services.recognizer.emitInterim(getTranscript(task, index))),
+  emitTranscript: createTaskAction((app, index, task) =>
     app.services.recognizer.finish({ type: 'transcript', alternatives: [getTranscript(task, index)] }),
   ),
   failRecognition: (app, index) =>
@@ -50,29 +55,29 @@ const ACTIONS = {
   changeClock({ services: { clock } }, index) {
     clock.currentTime = addHours(clock.currentTime, selectItem([1, 24, 72, -30], index))
   },
-  exit: (app) => app.actions.leaveExercise(),
-  background: (app) => app.actions.enterBackground(),
-  foreground: (app) => app.actions.enterForeground(),
+  leaveExercise: (app) => app.actions.leaveExercise(),
+  enterBackground: (app) => app.actions.enterBackground(),
+  enterForeground: (app) => app.actions.enterForeground(),
   changeSettings: (app, index) => app.actions.updateSettings({ autoCheck: index % 2 === 0 }),
   resetLesson: (app, index) => app.actions.resetLesson(selectLesson(index)),
-  resetAll: (app) => app.actions.replaceProgress(EMPTY_PROGRESS),
+  resetProgress: (app) => app.actions.replaceProgress(EMPTY_PROGRESS),
 }
 
 /** Uniform choice would rarely finish a session, so these actions also come as whole runs. */
 const ACTION_RUNS = [
-  ['pick', 'pick'],
-  ['answer', 'advance'],
-  ['answer', 'advance', 'answer', 'advance', 'answer', 'advance', 'answer', 'advance', 'answer'],
-  ['toggleMicrophone', 'hearTranscript'],
-  ['restart', 'resume'],
+  ['pickTile', 'pickTile'],
+  ['answerTask', 'advanceSession'],
+  [...Array(4).fill(['answerTask', 'advanceSession']).flat(), 'answerTask'],
+  ['toggleMicrophone', 'emitTranscript'],
+  ['restartApp', 'resumeLesson'],
 ]
 
 const namesArbitrary = fc.oneof(
-  { arbitrary: fc.constantFrom(...Object.keys(ACTIONS), 'restart').map((name) => [name]), weight: 3 },
+  { arbitrary: fc.constantFrom(...Object.keys(ACTIONS), 'restartApp').map((name) => [name]), weight: 3 },
   { arbitrary: fc.constantFrom(...ACTION_RUNS), weight: 1 },
 )
 
-/** Yields lists of `[name, index]`. The action `restart` replaces the app, so `runAction` leaves it to the caller. */
+/** Yields lists of `[name, index]`. `restartApp` replaces the app, so the caller runs it, not `runAction`. */
 export function createSequenceArbitrary(maxLength) {
   return fc
     .array(fc.tuple(namesArbitrary, fc.nat(11)), { maxLength, size: 'max' })

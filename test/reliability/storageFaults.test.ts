@@ -19,10 +19,8 @@ import { STORED_USER_DATA, STORED_VALUES } from '@test/fixtures/storedData'
 /** One damaged value adds the writes of a repair to the launch. */
 const INITIAL_VALUES = { ...STORED_VALUES, achievements: STORED_VALUES.achievements.replace('"data":{', '$&"x":1,') }
 
-const LAUNCH_STEP = (app) => void app.persistenceStore.getState().load()
-
 const LESSON_STEPS = [
-  LAUNCH_STEP,
+  (app) => void app.persistenceStore.getState().load(),
   (app) => startLesson(app, 3),
   ...Array.from({ length: 10 }, (_, index) => [
     (app) => answerTask(app, index % 3 !== 0),
@@ -41,7 +39,7 @@ const ALL_STEPS = [
 ]
 
 /**
- * Runs `steps` with `fault` at the storage operation with the index `faultIndex`, and ends with the step that meets it.
+ * Runs `steps` with `fault` at the storage operation with the index `faultIndex`, and ends with the step that triggers it.
  * Returns the app and its user data before that step.
  */
 async function runUntilFault(steps, faultIndex, fault) {
@@ -79,24 +77,24 @@ it('covers reads, writes, removals and the copy of a damaged value', async () =>
 it('loses nothing after one failure at any operation, once it is retried', async () => {
   for (const faultIndex of await getOperationIndexes(ALL_STEPS)) {
     const { app } = await runUntilFault(ALL_STEPS, faultIndex, 'reject')
-    const { app: faultlessApp } = await runUntilFault(ALL_STEPS, faultIndex, undefined)
+    const { app: referenceApp } = await runUntilFault(ALL_STEPS, faultIndex, undefined)
 
-    for (const { actions } of [app, faultlessApp]) actions.enterBackground()
+    for (const { actions } of [app, referenceApp]) actions.enterBackground()
     await waitUntilIdle()
 
-    expect({ faultIndex, ...getStoredValues(app) }).toEqual({ faultIndex, ...getStoredValues(faultlessApp) })
+    expect({ faultIndex, ...getStoredValues(app) }).toEqual({ faultIndex, ...getStoredValues(referenceApp) })
   }
 })
 
 it('loses at most the change in flight after a kill at any operation', async () => {
   for (const faultIndex of await getOperationIndexes(ALL_STEPS)) {
     const { app, previousData } = await runUntilFault(ALL_STEPS, faultIndex, 'hang')
-    const { app: faultlessApp } = await runUntilFault(ALL_STEPS, faultIndex, undefined)
+    const { app: referenceApp } = await runUntilFault(ALL_STEPS, faultIndex, undefined)
 
     const restartedData = getUserData(await restartApp(app))
 
     for (const key of STORAGE_KEYS) {
-      const allowedValues = [previousData, getUserData(faultlessApp)].map((data) => [faultIndex, key, data[key]])
+      const allowedValues = [previousData, getUserData(referenceApp)].map((data) => [faultIndex, key, data[key]])
       expect(allowedValues).toContainEqual([faultIndex, key, restartedData[key]])
     }
   }

@@ -137,17 +137,19 @@ describe('alternatives', () => {
 describe('arbitrary text', () => {
   const task = buildTask({ answer: "è l' una e un quarto e ho un' ora", distractors: 'sono le o lo' })
   const tileWords = [...task.answerTokens, ...task.distractors]
-  const fragment = fc.oneof(
+  const fragmentArbitrary = fc.oneof(
     fc.constantFrom(...tileWords, ...' .,:/€°-’'),
     fc.constantFrom(' ', ' alle ', ' ore ', ' meno ', 'constructor'),
     fc.nat(60).map(String),
     fc.maxSafeNat().map(String),
     fc.string({ unit: 'binary' }),
   )
-  const alternatives = fc.array(fc.array(fragment, { maxLength: 30 }).map((fragments) => fragments.join('')))
+  const alternativesArbitrary = fc.array(
+    fc.array(fragmentArbitrary, { maxLength: 30 }).map((fragments) => fragments.join('')),
+  )
 
   it('never throws', () => {
-    const property = fc.property(alternatives, (texts) => {
+    const property = fc.property(alternativesArbitrary, (texts) => {
       expect(() => matchTranscript(task, texts)).not.toThrow()
     })
 
@@ -155,7 +157,7 @@ describe('arbitrary text', () => {
   })
 
   it('never uses a tile more often than the task has it', () => {
-    const property = fc.property(alternatives, (texts) => {
+    const property = fc.property(alternativesArbitrary, (texts) => {
       const { tokens } = matchTranscript(task, texts)
       const countWord = (words, word) => words.filter((other) => other === word).length
 

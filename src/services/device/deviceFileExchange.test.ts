@@ -27,7 +27,7 @@ jest.mock('expo-file-system', () => ({
 const fileExchange = createDeviceFileExchange()
 
 /** The asset has no `size`, as from an Android provider that omits it. */
-function pickFileWith(bytes) {
+function pickFileWithBytes(bytes) {
   const uri = 'file:///cache/DocumentPicker/picked'
   mockBytesByUri.set(uri, bytes)
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'picked' }] })
@@ -70,25 +70,25 @@ describe('pickFile', () => {
   })
 
   it('offers files of any type', async () => {
-    await pickFileWith(Buffer.from('{}'))
+    await pickFileWithBytes(Buffer.from('{}'))
 
     expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }))
   })
 
   it('measures the file when the picker reports no size', async () => {
-    const file = await pickFileWith(Buffer.from('урок'))
+    const file = await pickFileWithBytes(Buffer.from('урок'))
 
     expect(file.sizeInBytes).toBe(8)
   })
 
   it('decodes the file as UTF-8', async () => {
-    const file = await pickFileWith(Buffer.from('урок è 🍋'))
+    const file = await pickFileWithBytes(Buffer.from('урок è 🍋'))
 
     expect(await file.readText()).toBe('урок è 🍋')
   })
 
   it('decodes a binary file with replacement characters', async () => {
-    const file = await pickFileWith(Buffer.from([0xff, 0x41]))
+    const file = await pickFileWithBytes(Buffer.from([0xff, 0x41]))
 
     expect(await file.readText()).toBe('\ufffdA')
   })

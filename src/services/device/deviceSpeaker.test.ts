@@ -15,7 +15,7 @@ const localVoice = { identifier: 'it-it-x-itb-local', language: 'it-IT' }
 const logger = { logError: jest.fn() }
 let speaker
 
-async function speak(fields) {
+async function speakUtterance(fields) {
   const utterance = { text: 'ciao', rate: 1, onEnd: jest.fn(), ...fields }
   speaker.speak(utterance)
   await jest.advanceTimersByTimeAsync(0)
@@ -56,13 +56,13 @@ describe('hasItalianVoice', () => {
 
 describe('speak', () => {
   it('passes the language tag that the platform resolves to Italian', async () => {
-    const { options } = await speak()
+    const { options } = await speakUtterance()
 
     expect(options.language).toBe(Platform.select({ android: 'it', ios: 'it-IT' }))
   })
 
   it('names an offline voice on Android and no voice on iOS', async () => {
-    const { options } = await speak()
+    const { options } = await speakUtterance()
 
     expect(options.voice).toBe(Platform.select({ android: localVoice.identifier, ios: undefined }))
   })
@@ -72,7 +72,7 @@ describe('speak', () => {
     { rate: 1, android: 1, ios: 1 },
     { rate: 1.3, android: 1.3, ios: 1.1 },
   ])('passes the rate $rate as $android on Android and $ios on iOS', async ({ rate, ...expectedRates }) => {
-    const { options } = await speak({ rate })
+    const { options } = await speakUtterance({ rate })
 
     expect(options.rate).toBeCloseTo(expectedRates[Platform.OS])
   })
@@ -80,13 +80,13 @@ describe('speak', () => {
   it('stays silent without an Italian voice', async () => {
     Speech.getAvailableVoicesAsync.mockResolvedValue([russianVoice])
 
-    await speak()
+    await speakUtterance()
 
     expect(getSpokenTexts()).toEqual([])
   })
 
   it('stops the previous utterance first', async () => {
-    await speak()
+    await speakUtterance()
 
     expect(Speech.stop.mock.invocationCallOrder[0]).toBeLessThan(Speech.speak.mock.invocationCallOrder[0])
   })
@@ -94,7 +94,7 @@ describe('speak', () => {
   it('speaks even when stopping rejects', async () => {
     Speech.stop.mockRejectedValue(new Error('The engine is not bound'))
 
-    await speak({ text: 'ciao' })
+    await speakUtterance({ text: 'ciao' })
 
     expect(getSpokenTexts()).toEqual(['ciao'])
   })
@@ -102,8 +102,8 @@ describe('speak', () => {
   it('speaks only the newest utterance after the first voice query returns an empty list', async () => {
     Speech.getAvailableVoicesAsync.mockResolvedValueOnce([])
 
-    await speak({ text: 'io' })
-    await speak({ text: 'parlo' })
+    await speakUtterance({ text: 'io' })
+    await speakUtterance({ text: 'parlo' })
     await jest.runAllTimersAsync()
 
     expect(getSpokenTexts()).toEqual(['parlo'])
@@ -112,7 +112,7 @@ describe('speak', () => {
   it('drops an utterance that is stopped before the engine starts', async () => {
     Speech.getAvailableVoicesAsync.mockResolvedValueOnce([])
 
-    await speak()
+    await speakUtterance()
     speaker.stop()
     await jest.runAllTimersAsync()
 
@@ -122,7 +122,7 @@ describe('speak', () => {
 
 describe('onEnd', () => {
   it.each(['onDone', 'onStopped', 'onError'])('is called for %s', async (callbackName) => {
-    const { options, onEnd } = await speak()
+    const { options, onEnd } = await speakUtterance()
 
     options[callbackName]()
 
@@ -130,7 +130,7 @@ describe('onEnd', () => {
   })
 
   it('is called once when the engine reports two ends', async () => {
-    const { options, onEnd } = await speak()
+    const { options, onEnd } = await speakUtterance()
 
     options.onError()
     options.onDone()
@@ -139,7 +139,7 @@ describe('onEnd', () => {
   })
 
   it('is not called when a stopped utterance reports done', async () => {
-    const { options, onEnd } = await speak()
+    const { options, onEnd } = await speakUtterance()
 
     speaker.stop()
     options.onDone()
@@ -148,8 +148,8 @@ describe('onEnd', () => {
   })
 
   it('is called for neither utterance when the replaced one reports done', async () => {
-    const first = await speak()
-    const second = await speak()
+    const first = await speakUtterance()
+    const second = await speakUtterance()
 
     first.options.onDone()
 

@@ -2,6 +2,7 @@ import { EMPTY_PROGRESS } from '@/domain/learnerProgress'
 import { createFakeServices } from '@test/fakes/createFakeServices'
 import {
   answerTask,
+  changeTheme,
   getProgress,
   getStoredValues,
   getUserData,
@@ -21,11 +22,6 @@ beforeEach(() => {
   services = createFakeServices(STORED_VALUES)
   storage = services.keyValueStore
 })
-
-async function changeTheme(app, theme) {
-  app.actions.updateSettings({ theme })
-  await waitUntilIdle()
-}
 
 describe('a read that throws', () => {
   it('is retried twice', async () => {

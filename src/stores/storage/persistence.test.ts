@@ -1,6 +1,7 @@
 import { createFakeServices } from '@test/fakes/createFakeServices'
 import {
   answerTask,
+  changeTheme,
   getOpenTask,
   getUserData,
   launchApp,
@@ -23,11 +24,6 @@ beforeEach(() => {
 
 function getWrittenKeys() {
   return storage.operations.filter(({ type }) => type !== 'get').map(({ key }) => key)
-}
-
-async function changeTheme(app, theme) {
-  app.actions.updateSettings({ theme })
-  await waitUntilIdle()
 }
 
 describe('loading', () => {

@@ -3,7 +3,7 @@ import { course, getTask } from '@/content/course'
 import { formatSentence, getTileWord } from '@/domain/tokens'
 import { createSavedSession } from '../../../dev/learners'
 import { getLessonCard, launchApp, NOW } from './app'
-import { advanceTime, getText, queryButton, tap, tapButton, touch, waitUntilSettled } from './gestures'
+import { advanceTime, getText, queryButton, tapButton, tapElement, touchElement, waitUntilSettled } from './gestures'
 
 /** «Я не танцую»: `io non ballo` or `non ballo`, with the distractors `no` and `balli`. */
 export const NEGATION_TASK = getTask('01-004')
@@ -37,7 +37,7 @@ export async function launchSession({
 }
 
 export async function startLesson(lessonId) {
-  await tap(getLessonCard(lessonId))
+  await tapElement(getLessonCard(lessonId))
   await tapButton('Начать')
 }
 
@@ -85,7 +85,7 @@ export function getPoolTile(word) {
 /** Does not advance time, so a test can measure from the last pick. */
 export async function pickTokens(tokens) {
   for (const token of tokens) {
-    await touch(getPoolTiles(getTileWord(token)).find((tile) => !tile.props.accessibilityState.disabled))
+    await touchElement(getPoolTiles(getTileWord(token)).find((tile) => !tile.props.accessibilityState.disabled))
   }
 }
 
@@ -111,6 +111,17 @@ export async function playTasks(verdicts) {
 
 export function repeatVerdict(isCorrect, count) {
   return Array(count).fill(isCorrect)
+}
+
+export function launchAtLastTask(options = {}) {
+  return launchSession({ taskIds: FIRST_TASK_IDS, verdicts: repeatVerdict(true, 9), ...options })
+}
+
+/** Launches the app and opens the summary of a session whose last answer is correct. */
+export async function finishSession(options = {}) {
+  const services = await launchAtLastTask(options)
+  await playTasks([true])
+  return services
 }
 
 /** Returns `correct`, `wrong`, or null while no result is shown. */

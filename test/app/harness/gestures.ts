@@ -28,7 +28,7 @@ function hasTouchOverlay(element) {
 }
 
 /** Presses `element` without advancing time. Adds the overlays and the capture phase that `fireEvent` skips. */
-export async function touch(element) {
+export async function touchElement(element) {
   const ancestorViews = getAncestors(element).filter((ancestor) => ancestor.type === 'View')
   if (ancestorViews.some(hasTouchOverlay)) return
   act(() => ancestorViews.forEach((view) => view.props.onStartShouldSetResponderCapture?.()))
@@ -36,19 +36,19 @@ export async function touch(element) {
   await advanceTime(0)
 }
 
-export async function tap(element) {
-  await touch(element)
+export async function tapElement(element) {
+  await touchElement(element)
   await waitUntilSettled()
 }
 
 /** `getSecondTarget` returns the element that is under the finger after the first tap. */
-export async function doubleTap(element, getSecondTarget = () => element) {
-  await touch(element)
+export async function doubleTapElement(element, getSecondTarget = () => element) {
+  await touchElement(element)
   await advanceTime(DOUBLE_TAP_GAP_MS)
-  await tap(getSecondTarget())
+  await tapElement(getSecondTarget())
 }
 
-export function longPress(element) {
+export function longPressElement(element) {
   const user = userEvent.setup({ advanceTimers: (durationMs) => act(() => jest.advanceTimersByTime(durationMs)) })
   return user.longPress(element)
 }
@@ -66,19 +66,19 @@ export function getHeading(name) {
 }
 
 export function tapButton(name) {
-  return tap(getButton(name))
+  return tapElement(getButton(name))
 }
 
 export function tapTab(name) {
-  return tap(screen.getByRole('tab', { name }))
+  return tapElement(screen.getByRole('tab', { name }))
 }
 
 export function tapRadio(name) {
-  return tap(screen.getByRole('radio', { name }))
+  return tapElement(screen.getByRole('radio', { name }))
 }
 
 export function tapSwitch(name) {
-  return tap(screen.getByRole('switch', { name }))
+  return tapElement(screen.getByRole('switch', { name }))
 }
 
 export async function typeText(label, text) {

@@ -1,6 +1,6 @@
 import { lessonFiles } from '@/content/course'
 
-/** `course.test.ts` shows that this lesson has no defect before one is planted. */
+/** `course.test.ts` shows that this lesson has no defect, so any defect comes from a function below. */
 export const [validLesson] = lessonFiles
 
 /** Returns `validLesson` with `getFields(task, index)` merged into each of the first `taskCount` tasks. */
