@@ -1,15 +1,14 @@
 import * as v from 'valibot'
 import { DEFAULT_SETTINGS, THEME_CHOICES } from '@/domain/settings'
-import { serializeValue } from '@/stores/storage/storedValue'
 import { createFakeServices, type FakeServices } from '@test/fakes/createFakeServices'
 import { BrowserKeyValueStore } from './browserKeyValueStore'
-import { createSavedSession, LEARNERS } from './learners'
+import { createStoredValues } from './createStoredValues'
 import { SCENARIOS } from './scenarios'
 
 const seedParametersSchema = v.object({
   learner: v.optional(v.picklist(['fresh', 'active', 'veteran']), 'fresh'),
   theme: v.optional(v.picklist(THEME_CHOICES), DEFAULT_SETTINGS.theme),
-  /** Task ids of one lesson, separated by commas. They become the session that the home banner continues. */
+  /** Task ids, separated by commas. */
   tasks: v.optional(v.string()),
   /** Names of boolean settings to invert, separated by commas. */
   toggle: v.optional(v.string(), ''),
@@ -17,17 +16,12 @@ const seedParametersSchema = v.object({
 
 function seedStorage(parameters: URLSearchParams, now: Date): void {
   const { learner, theme, tasks, toggle } = v.parse(seedParametersSchema, Object.fromEntries(parameters))
-  const progress = LEARNERS[learner](now)
-  const savedSession = tasks && createSavedSession(tasks.split(','), [], now)
   const toggledEntries = Object.entries(DEFAULT_SETTINGS)
     .filter(([name]) => toggle.split(',').includes(name))
     .map(([name, value]) => [name, !value] as const)
-  const userData = {
-    ...progress,
-    session: savedSession ? { [savedSession.lessonId]: savedSession } : progress.session,
-    settings: { ...DEFAULT_SETTINGS, ...Object.fromEntries(toggledEntries), theme },
-  }
-  for (const [key, value] of Object.entries(userData)) window.sessionStorage.setItem(key, serializeValue(value))
+  const settings = { ...Object.fromEntries(toggledEntries), theme }
+  const storedValues = createStoredValues({ learnerName: learner, settings, taskIds: tasks?.split(',') }, now)
+  for (const [key, value] of Object.entries(storedValues)) window.sessionStorage.setItem(key, value)
 }
 
 /** Builds the fakes that the URL's `parameters` describe. A tab is seeded once, so a reload keeps its progress. */

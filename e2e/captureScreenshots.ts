@@ -5,7 +5,7 @@ const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20 } }
 const TABLET = { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } }
 /** Lets the score and the bars reach their values. */
-const ANIMATION_TIMEOUT_MS = 400
+const ANIMATION_DELAY_MS = 400
 
 const VARIANTS = {
   light: { ...PHONE, parameters: { theme: 'light' } },
@@ -24,7 +24,7 @@ for (const [variantName, { viewport, insets, parameters }] of Object.entries(VAR
       const devTools = await page.context().newCDPSession(page)
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets })
       await openScreenState(page, stateName, parameters)
-      await page.waitForTimeout(ANIMATION_TIMEOUT_MS)
+      await page.waitForTimeout(ANIMATION_DELAY_MS)
       await page.screenshot({ path: `screenshots/${variantName}/${stateName}.png` })
     })
   }

@@ -3,7 +3,7 @@ import { course } from '@/content/course'
 import { getTileWord } from '@/domain/tokens'
 
 /** Long enough for a transition or the double tap guard to end. */
-export const SETTLE_TIMEOUT_MS = 400
+export const SETTLE_DELAY_MS = 400
 
 export async function pressButton(page, name) {
   await page.getByRole('button', { name, exact: true }).click()

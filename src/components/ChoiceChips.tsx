@@ -26,7 +26,7 @@ export function ChoiceChips<Value>({ label, options, selectedValue, onSelect, is
             onPress={() => onSelect(option.value)}
           >
             <View className={`min-h-10 items-center justify-center rounded-full border-2 px-2.5 ${colorClasses}`}>
-              <Typography isHeavy variant="small" color={isSelected ? 'accentText' : 'textSubtle'}>
+              <Typography isBold variant="small" color={isSelected ? 'accentText' : 'textSubtle'}>
                 {option.label}
               </Typography>
             </View>

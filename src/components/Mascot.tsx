@@ -1,5 +1,7 @@
 import { Image } from 'expo-image'
 import { memo } from 'react'
+import { View } from 'react-native'
+import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 import celebrating from '../../assets/mascot/celebrating.svg'
 import listening from '../../assets/mascot/listening.svg'
 import resting from '../../assets/mascot/resting.svg'
@@ -17,3 +19,14 @@ export const Mascot = memo(function Mascot({ mood, size }: { mood: MascotMood; s
     </Motion>
   )
 })
+
+/** For a banner, whose bright fill needs a frame between it and the mascot. */
+export function FramedMascot({ mood }: { mood: MascotMood }) {
+  const { isNarrow, isStacked } = useLayoutMetrics()
+  if (isStacked) return null
+  return (
+    <View className="rounded-card bg-surface p-1">
+      <Mascot mood={mood} size={isNarrow ? 48 : 64} />
+    </View>
+  )
+}

@@ -20,11 +20,11 @@ function Segment({ fraction, opacity }: { fraction: number; opacity: number }) {
   )
 }
 
-/** Decorative: the text beside it gives the figures. `paleFraction` is drawn behind `fraction`. */
-export function ProgressBar({ fraction, paleFraction = 0 }: { fraction: number; paleFraction?: number }) {
+/** Decorative: the text beside it gives the figures. `secondaryFraction` is drawn behind `fraction`. */
+export function ProgressBar({ fraction, secondaryFraction = 0 }: { fraction: number; secondaryFraction?: number }) {
   return (
     <View aria-hidden className="h-2.5 rounded-full bg-surface-variant">
-      {paleFraction > 0 && <Segment fraction={paleFraction} opacity={0.3} />}
+      {secondaryFraction > 0 && <Segment fraction={secondaryFraction} opacity={0.3} />}
       {fraction > 0 && <Segment fraction={fraction} opacity={1} />}
     </View>
   )

@@ -30,14 +30,14 @@ export function RaisedSurface({
   children,
 }: SurfaceProps & { isPressed?: boolean }) {
   const palette = usePalette()
-  const sinkDistance = isPressed ? depth - OUTLINE_WIDTH : 0
+  const pressOffset = isPressed ? depth - OUTLINE_WIDTH : 0
   const shapeStyle = {
     backgroundColor: palette[fillColor],
     borderColor: palette[edgeColor],
     borderWidth: tone ? 0 : OUTLINE_WIDTH,
-    borderBottomWidth: depth - sinkDistance,
-    marginTop: sinkDistance,
-    minHeight: minHeight && minHeight - sinkDistance,
+    borderBottomWidth: depth - pressOffset,
+    marginTop: pressOffset,
+    minHeight: minHeight && minHeight - pressOffset,
   }
   return (
     <View className={className} style={[shapeStyle, style]}>

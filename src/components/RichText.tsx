@@ -14,7 +14,7 @@ export function RichText({ text, boldColor = 'text', ...typographyProps }: RichT
         index % 2 === 0 ? (
           segment
         ) : (
-          <Text key={index} style={{ fontFamily: FONT_FAMILIES.heavy, color: palette[boldColor] }}>
+          <Text key={index} style={{ fontFamily: FONT_FAMILIES.bold, color: palette[boldColor] }}>
             {controlLineBreaks(segment)}
           </Text>
         ),

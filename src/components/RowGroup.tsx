@@ -8,7 +8,7 @@ export function Divider() {
 
 export function GroupLabel({ label }: { label: string }) {
   return (
-    <Typography isHeavy role="heading" variant="small" color="textSubtle" className="mt-1">
+    <Typography isBold role="heading" variant="small" color="textSubtle" className="mt-1">
       {label}
     </Typography>
   )

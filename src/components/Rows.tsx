@@ -21,7 +21,7 @@ export function Row({ icon, title, description, isDestructive = false, children 
         </View>
       )}
       <View className="flex-1">
-        <Typography isHeavy color={isDestructive ? 'errorText' : 'text'}>
+        <Typography isBold color={isDestructive ? 'errorText' : 'text'}>
           {title}
         </Typography>
         {description !== undefined && (

@@ -1,23 +1,14 @@
-import { router, useNavigation } from 'expo-router'
+import { router } from 'expo-router'
 import type { PropsWithChildren } from 'react'
 import { View } from 'react-native'
 import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 import { IconButton } from './IconButton'
 import { COLUMN_CLASSES } from './Screen'
 import { Typography } from './Typography'
+import { useCloseScreen } from './useCloseScreen'
 
 export function HeaderRow({ children }: PropsWithChildren) {
   return <View className={`${COLUMN_CLASSES} flex-row items-center gap-3 py-2`}>{children}</View>
-}
-
-/** Returns a function that closes the current screen. A second call, from a double tap, does nothing. */
-export function useCloseScreen(): () => void {
-  const navigation = useNavigation()
-  return function closeScreen() {
-    if (!navigation.isFocused()) return
-    if (router.canGoBack()) router.back()
-    else router.replace('/')
-  }
 }
 
 export function StackHeader({ title }: { title: string }) {

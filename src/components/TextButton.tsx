@@ -29,7 +29,7 @@ export function TextButton({
       onPress={onPress}
     >
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Typography isHeavy variant={variant} color={color} className="shrink">
+      <Typography isBold variant={variant} color={color} className="shrink">
         {label}
       </Typography>
     </Pressable>

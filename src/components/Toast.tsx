@@ -34,7 +34,7 @@ export function Toast({ message, onDismiss, isPersistent = false }: ToastProps) 
         style={{ width: contentWidth, borderRadius: 16 }}
         onDismiss={onDismiss}
       >
-        <Typography isHeavy variant="small" color="surface">
+        <Typography isBold variant="small" color="surface">
           {message}
         </Typography>
       </Snackbar>

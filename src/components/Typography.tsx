@@ -14,7 +14,7 @@ export type TypographyProps = Omit<TextProps, 'style'> & {
   variant?: TextVariant
   color?: PaletteColor
   /** Defaults to true, except for `body` and `small`. */
-  isHeavy?: boolean
+  isBold?: boolean
   isItalian?: boolean
 }
 
@@ -30,7 +30,7 @@ export function controlLineBreaks(children: ReactNode): ReactNode {
 export function Typography({
   variant = 'body',
   color = 'text',
-  isHeavy = variant !== 'body' && variant !== 'small',
+  isBold = variant !== 'body' && variant !== 'small',
   isItalian = false,
   children,
   ...textProps
@@ -40,7 +40,7 @@ export function Typography({
   return (
     <Text
       allowFontScaling={false}
-      style={{ ...textSize, fontFamily: FONT_FAMILIES[isHeavy ? 'heavy' : 'regular'], color: palette[color] }}
+      style={{ ...textSize, fontFamily: FONT_FAMILIES[isBold ? 'bold' : 'regular'], color: palette[color] }}
       {...(isItalian && ITALIAN_LANGUAGE_PROPS)}
       {...textProps}
     >

@@ -4,5 +4,3 @@ import type { CSSAnimationKeyframes } from 'react-native-reanimated'
 export function createAnimation(keyframes: CSSAnimationKeyframes, durationMs: number) {
   return { animationName: keyframes, animationDuration: durationMs, animationTimingFunction: 'ease-out' as const }
 }
-
-export type AnimationStyle = ReturnType<typeof createAnimation>

@@ -1,4 +1,4 @@
-import { diffArrays } from 'diff'
+import { diffArrays } from 'diff/lib/diff/array.js'
 import { getAcceptedAnswers } from './answer'
 import type { Task } from './course'
 import { normalizeToken } from './tokens'

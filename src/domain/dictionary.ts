@@ -1,6 +1,7 @@
 import type { GlossaryEntry, Task } from './course'
 import { filterTasksByMeaning } from './dictionaryHomographs'
 import { createSearchTerms } from './dictionarySearch'
+import { createTiles, getWords } from './tiles'
 import { getTileWord, joinTokens } from './tokens'
 
 export type DictionaryEntry = GlossaryEntry & {
@@ -26,7 +27,7 @@ function groupByKeys<Item>(items: readonly Item[], getKeys: (item: Item) => read
 }
 
 export function buildDictionary(glossary: readonly GlossaryEntry[], tasks: readonly Task[]): DictionaryEntry[] {
-  const tasksByWord = groupByKeys(tasks, (task) => [...task.answerTokens, ...task.distractors].map(getTileWord))
+  const tasksByWord = groupByKeys(tasks, (task) => getWords(createTiles(task)))
   const entriesByForm = groupByKeys(glossary, (entry) => Object.keys(entry.forms))
 
   return glossary.map((entry, id) => {

@@ -7,7 +7,7 @@ const MIN_STEM_LENGTH = 3
 /** A note in parentheses, or the subject that the gloss of a verb form starts with, as in «я работаю». */
 const GLOSS_ANNOTATIONS = /\(.*?\)|^(я|ты|он, она|мы|вы|они) /g
 
-function getWords(textRu: string): string[] {
+function splitFoldedWords(textRu: string): string[] {
   return foldText(textRu).split(' ')
 }
 
@@ -16,7 +16,7 @@ function getMeaningWords(entry: GlossaryEntry): string[] {
   const words = [entry.glossRu, ...Object.values(entry.forms)]
     .flatMap((gloss) => gloss.replace(GLOSS_ANNOTATIONS, '').split(';'))
     .filter((part) => !/[a-z]/.test(part))
-    .flatMap(getWords)
+    .flatMap(splitFoldedWords)
   return [...new Set(words)]
 }
 
@@ -49,7 +49,7 @@ export function filterTasksByMeaning(
   const ownWords = getMeaningWords(entry)
   const otherWords = homographs.flatMap(getMeaningWords)
   return tasks.filter((task) => {
-    const promptWords = getWords(task.promptRu)
+    const promptWords = splitFoldedWords(task.promptRu)
     const similarity = getMaxSimilarity(ownWords, promptWords)
     return similarity > 0 && similarity >= getMaxSimilarity(otherWords, promptWords)
   })

@@ -1,5 +1,5 @@
 import { lessons } from '@/content/course'
-import { findCurrentLesson } from '@/domain/learnerProgress'
+import { findCurrentLesson } from '@/domain/currentLesson'
 import {
   answerTask,
   finishSession,

@@ -24,7 +24,7 @@ export function createSpeechStore(userDataStore: StoreApi<UserData>, speaker: Sp
   /** Also identifies the current utterance. */
   let endTimer: ReturnType<typeof setTimeout> | undefined
 
-  function forgetUtterance(): void {
+  function clearEndTimer(): void {
     clearTimeout(endTimer)
     endTimer = undefined
   }
@@ -35,13 +35,13 @@ export function createSpeechStore(userDataStore: StoreApi<UserData>, speaker: Sp
 
     speak(text, { rate = userDataStore.getState().settings.speechRate, onEnd } = {}) {
       const { hasVoice } = get()
-      forgetUtterance()
+      clearEndTimer()
       const timer = setTimeout(endUtterance, (hasVoice ? getSpeechTimeoutMs : estimateSpeechDurationMs)(text, rate))
       endTimer = timer
 
       function endUtterance(): void {
         if (endTimer !== timer) return
-        forgetUtterance()
+        clearEndTimer()
         onEnd?.()
       }
 
@@ -49,7 +49,7 @@ export function createSpeechStore(userDataStore: StoreApi<UserData>, speaker: Sp
     },
 
     stop() {
-      forgetUtterance()
+      clearEndTimer()
       speaker.stop()
     },
 

@@ -13,10 +13,10 @@ export function useToday(): Date {
 
   useFocusEffect(
     useCallback(() => {
-      const refresh = () => setStartTime(startOfDay(clock.getCurrentTime()).getTime())
-      refresh()
-      const timer = setInterval(refresh, REFRESH_INTERVAL_MS)
-      const subscription = AppState.addEventListener('change', refresh)
+      const refreshToday = () => setStartTime(startOfDay(clock.getCurrentTime()).getTime())
+      refreshToday()
+      const timer = setInterval(refreshToday, REFRESH_INTERVAL_MS)
+      const subscription = AppState.addEventListener('change', refreshToday)
       return () => {
         clearInterval(timer)
         subscription.remove()

@@ -75,7 +75,7 @@ describe('a transcript with an unmatched word', () => {
   beforeEach(() => speakAnswer(app, `xilofono ${sentence}`))
 
   it('reports that word', () => {
-    expect(getVoiceState(app).status).toEqual({ type: 'heard', unmatchedWords: ['xilofono'] })
+    expect(getVoiceState(app).status).toEqual({ type: 'recognized', unmatchedWords: ['xilofono'] })
   })
 
   it('is not checked automatically', () => {

@@ -14,7 +14,7 @@ const COMPLETE_ANSWER_STOP_DELAY_MS = 1500
 export type VoiceInputStatus =
   | { readonly type: 'idle' | 'starting' | 'silence' | 'unavailable' | 'notPermitted' }
   | { readonly type: 'listening'; readonly transcript: string }
-  | { readonly type: 'heard'; readonly unmatchedWords: readonly string[] }
+  | { readonly type: 'recognized'; readonly unmatchedWords: readonly string[] }
 
 export type VoiceInputState = {
   readonly status: VoiceInputStatus
@@ -58,7 +58,7 @@ export function createVoiceInputStore({ recognizer, exerciseStore, speechStore }
       if (outcome.type === 'transcript') {
         const { tokens, unmatchedWords } = matchTranscript(task, outcome.alternatives)
         if (tokens.length + unmatchedWords.length === 0) return applyOutcome(task, { type: 'silence' }, isStripEdited)
-        setStatus({ type: 'heard', unmatchedWords })
+        setStatus({ type: 'recognized', unmatchedWords })
         fillFromSpeech(tokens)
         // Dropping an unmatched `non` or pronoun could turn a wrong sentence into a right one.
         if (unmatchedWords.length === 0) autoCheck()

@@ -5,12 +5,12 @@ import FontAwesome6 from '@expo/vector-icons/FontAwesome6'
 const ICON_FONT_FAMILY = 'FontAwesome6Free-Solid'
 
 /** Android selects a custom font by family, not by weight. */
-export const FONT_FAMILIES = { regular: 'Nunito_600SemiBold', heavy: 'Nunito_800ExtraBold' }
+export const FONT_FAMILIES = { regular: 'Nunito_600SemiBold', bold: 'Nunito_800ExtraBold' }
 
 /** The icon font loads with the others, or the icons would appear late and shift the layout. */
 export const FONT_SOURCES = {
   [FONT_FAMILIES.regular]: Nunito_600SemiBold,
-  [FONT_FAMILIES.heavy]: Nunito_800ExtraBold,
+  [FONT_FAMILIES.bold]: Nunito_800ExtraBold,
   [ICON_FONT_FAMILY]: FontAwesome6.font[ICON_FONT_FAMILY],
 }
 

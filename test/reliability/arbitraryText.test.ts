@@ -1,6 +1,6 @@
 import { course } from '@/content/course'
 import { getDayStreak } from '@/domain/activity'
-import { findCurrentLesson } from '@/domain/learnerProgress'
+import { findCurrentLesson } from '@/domain/currentLesson'
 import { getWeakRules } from '@/domain/reviewSelection'
 import { parseBackup } from '@/stores/storage/backupFile'
 import { STORAGE_KEYS } from '@/stores/storage/userData'

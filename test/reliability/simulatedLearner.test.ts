@@ -1,6 +1,6 @@
 import { course } from '@/content/course'
 import { getDayStreak } from '@/domain/activity'
-import { findCurrentLesson } from '@/domain/learnerProgress'
+import { findCurrentLesson } from '@/domain/currentLesson'
 import { createRandom } from '@/domain/random'
 import { getDueTaskIds } from '@/domain/reviewSelection'
 import { getCurrentTaskId } from '@/domain/session'

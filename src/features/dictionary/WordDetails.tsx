@@ -23,7 +23,7 @@ export function WordDetails({ entry }: { entry: DictionaryEntry }) {
             className={`grow rounded-xl bg-background px-2.5 py-1.5 active:opacity-60 ${isNarrow ? 'basis-full' : 'basis-2/5'}`}
             onPress={() => speakOnRequest(form)}
           >
-            <Typography isHeavy isItalian>
+            <Typography isBold isItalian>
               {form}
             </Typography>
             <Typography variant="small" color="textSubtle">

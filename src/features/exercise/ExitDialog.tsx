@@ -1,5 +1,5 @@
 import { MessageDialog } from '@/components/MessageDialog'
-import { useCloseScreen } from '@/components/ScreenHeader'
+import { useCloseScreen } from '@/components/useCloseScreen'
 
 type ExitDialogProps = { isVisible: boolean; isLesson: boolean; onDismiss: () => void }
 

@@ -52,8 +52,8 @@ export function SessionPlayer({ source }: { source: SessionSource }) {
         key={`${sessionId}/${task.id}`}
         task={task}
         sessionId={sessionId}
-        isByEar={source.type === 'listening'}
-        isCovered={overlayName !== null}
+        isListeningTask={source.type === 'listening'}
+        isOverlayOpen={overlayName !== null}
         onOpenRule={() => openOverlay('rule')}
       />
       <Sheet isVisible={overlayName === 'rule'} title={rule.titleRu} onDismiss={closeOverlay}>

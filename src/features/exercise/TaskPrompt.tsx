@@ -9,7 +9,7 @@ import { useVoiceInput } from '@/stores/storesContext'
 import type { Tone } from '@/theme/palette'
 import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 import { SpokenPrompt } from './SpokenPrompt'
-import { useTaskLayout } from './taskLayout'
+import { useTaskLayout } from './useTaskLayout'
 
 const FORM_BADGES: Record<SentenceForm, { label: string; tone: Tone }> = {
   affirmative: { label: 'утверждение', tone: 'primary' },
@@ -22,14 +22,14 @@ function getMood(result: TaskResult | undefined, isListening: boolean): MascotMo
   return isListening ? 'listening' : 'resting'
 }
 
-type TaskPromptProps = { task: Task; result: TaskResult | undefined; isByEar: boolean }
+type TaskPromptProps = { task: Task; result: TaskResult | undefined; isListeningTask: boolean }
 
-export function TaskPrompt({ task, result, isByEar }: TaskPromptProps) {
+export function TaskPrompt({ task, result, isListeningTask }: TaskPromptProps) {
   const { isNarrow, isStacked } = useLayoutMetrics()
-  const { isRoomy, mascotSize } = useTaskLayout()
+  const { isRegular, mascotSize } = useTaskLayout()
   const isListening = useVoiceInput((state) => state.status.type === 'listening')
   const mood = useDeferredValue(getMood(result, isListening))
-  const isCompact = isNarrow || !isRoomy
+  const isCompact = isNarrow || !isRegular
   const hasMascot = mascotSize > 0 && !isStacked
 
   return (
@@ -42,7 +42,7 @@ export function TaskPrompt({ task, result, isByEar }: TaskPromptProps) {
           <View className="absolute -left-2 h-3.5 w-3.5 rotate-45 border-b-2 border-l-2 border-outline bg-surface" />
         )}
         <Badge {...FORM_BADGES[task.form]} />
-        {isByEar && !result ? (
+        {isListeningTask && !result ? (
           <SpokenPrompt task={task} />
         ) : (
           <>

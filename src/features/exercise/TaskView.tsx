@@ -5,13 +5,13 @@ import type { Task } from '@/domain/course'
 import { ExerciseControls } from './ExerciseControls'
 import { FirstTaskHint } from './FirstTaskHint'
 import { ResultPanel } from './result/ResultPanel'
-import { TaskLayoutContext, useChosenTaskLayout } from './taskLayout'
+import { TaskLayoutContext, useChosenTaskLayout } from './useTaskLayout'
 import { TaskPrompt } from './TaskPrompt'
 import { AnswerStrip } from './tiles/AnswerStrip'
 import { GlossBubble, type GlossRequest } from './tiles/GlossBubble'
 import { PoolCover } from './tiles/PoolCover'
 import { TilePool } from './tiles/TilePool'
-import { TileTravelScope } from './tiles/TileTravel'
+import { TileTransitionScope } from './tiles/TileTransition'
 import { useSession } from './useSession'
 import { VoiceInputNotice } from './VoiceInputFeedback'
 
@@ -19,29 +19,29 @@ type TaskViewProps = {
   task: Task
   sessionId: string
   /** The sentence is heard, and its Russian shows only after the check. */
-  isByEar: boolean
+  isListeningTask: boolean
   /** A dialog or sheet is open above the task. */
-  isCovered: boolean
+  isOverlayOpen: boolean
   onOpenRule: () => void
 }
 
-export function TaskView({ task, sessionId, isByEar, isCovered, onOpenRule }: TaskViewProps) {
+export function TaskView({ task, sessionId, isListeningTask, isOverlayOpen, onOpenRule }: TaskViewProps) {
   const layout = useChosenTaskLayout(task)
   const scrollRef = useRef<ScrollView>(null)
   const [glossRequest, setGlossRequest] = useState<GlossRequest | null>(null)
   const result = useSession((session) => session.results[session.index])
 
-  function revealStrip(): void {
+  function scrollToStrip(): void {
     if (result) scrollRef.current?.scrollToEnd({ animated: false })
   }
 
   return (
     <TaskLayoutContext value={layout}>
       {/* On a small screen the result leaves little room, and the marked strip is the part to keep in view. */}
-      <ScrollView ref={scrollRef} className="flex-1" contentContainerClassName="grow" onLayout={revealStrip}>
-        <View className={`${COLUMN_CLASSES} grow pb-2 ${layout.isRoomy ? 'gap-5 pt-4' : 'gap-2'}`}>
-          <TaskPrompt task={task} result={result} isByEar={isByEar} />
-          <TileTravelScope>
+      <ScrollView ref={scrollRef} className="flex-1" contentContainerClassName="grow" onLayout={scrollToStrip}>
+        <View className={`${COLUMN_CLASSES} grow pb-2 ${layout.isRegular ? 'gap-5 pt-4' : 'gap-2'}`}>
+          <TaskPrompt task={task} result={result} isListeningTask={isListeningTask} />
+          <TileTransitionScope>
             <AnswerStrip task={task} result={result} onRequestGloss={setGlossRequest} />
             {!result && (
               <View className="grow justify-end gap-3">
@@ -55,11 +55,11 @@ export function TaskView({ task, sessionId, isByEar, isCovered, onOpenRule }: Ta
                 </View>
               </View>
             )}
-          </TileTravelScope>
+          </TileTransitionScope>
         </View>
       </ScrollView>
       {result ? (
-        <ResultPanel task={task} result={result} isCovered={isCovered} onOpenRule={onOpenRule} />
+        <ResultPanel task={task} result={result} isOverlayOpen={isOverlayOpen} onOpenRule={onOpenRule} />
       ) : (
         <ExerciseControls />
       )}

@@ -15,7 +15,7 @@ export function LiveTranscript() {
           Говорите по-итальянски
         </Typography>
       ) : (
-        <Typography isHeavy isItalian numberOfLines={2} className="text-center">
+        <Typography isBold isItalian numberOfLines={2} className="text-center">
           {transcript}
         </Typography>
       )}
@@ -40,7 +40,7 @@ export function VoiceInputNotice() {
   if (status.type === 'unavailable') {
     return <NoticeCard tone="reward" icon="microphone-slash" message="Голосовой ввод недоступен" onDismiss={reset} />
   }
-  if (status.type === 'heard' && status.unmatchedWords.length > 0) {
+  if (status.type === 'recognized' && status.unmatchedWords.length > 0) {
     return (
       <NoticeCard
         tone="reward"

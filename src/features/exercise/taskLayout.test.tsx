@@ -10,12 +10,12 @@ const tallPhone = { width: 358, height: 555, fontScale: 1 }
 const smallPhone = { width: 288, height: 408, fontScale: 1 }
 
 describe('chooseTaskLayout', () => {
-  it('is roomy for a short task on a tall phone', () => {
-    expect(chooseTaskLayout(shortTask, tallPhone).isRoomy).toBe(true)
+  it('is regular for a short task on a tall phone', () => {
+    expect(chooseTaskLayout(shortTask, tallPhone).isRegular).toBe(true)
   })
 
   it('is tighter for a long task on the same phone', () => {
-    expect(chooseTaskLayout(longTask, tallPhone).isRoomy).toBe(false)
+    expect(chooseTaskLayout(longTask, tallPhone).isRegular).toBe(false)
   })
 
   it('keeps the minimum touch target for a long task on a small phone', () => {

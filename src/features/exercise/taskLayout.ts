@@ -1,12 +1,9 @@
-import { createContext, use, useMemo } from 'react'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Task } from '@/domain/course'
 import { createTiles, getWords } from '@/domain/tiles'
 import { getTextSize } from '@/theme/typography'
-import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 
 /** Sizes in px. `promptHeight` is the room that a prompt of two lines takes, with the gaps around it. */
-const ROOMY = {
+const REGULAR = {
   textVariant: 'tile',
   tileHeight: 52,
   tilePadding: 14,
@@ -34,17 +31,14 @@ const DENSE = {
   minRowCount: 1,
 } as const
 
-/** The header and the controls, which take one row on a short screen and two on a tall one. */
-const SHORT_FRAME_HEIGHT = 140
-const TALL_FRAME_HEIGHT = 208
 /** An average Nunito letter, as a fraction of the font size. */
 const CHARACTER_WIDTH = 0.53
 const TILE_OUTLINE_WIDTH = 4
 
-type Density = typeof ROOMY | typeof COMPACT | typeof DENSE
+type Density = typeof REGULAR | typeof COMPACT | typeof DENSE
 
 export type TaskLayout = Density & {
-  readonly isRoomy: boolean
+  readonly isRegular: boolean
   /** The rows that the answer needs. They are reserved at once, so that a tap does not push the pool down. */
   readonly stripRowCount: number
 }
@@ -75,7 +69,7 @@ export function chooseTaskLayout(task: Task, viewport: Viewport): TaskLayout {
 
   function createLayout(density: Density): TaskLayout {
     const answerRowCount = estimateRowCount(words.slice(0, task.answerTokens.length), density, viewport)
-    return { ...density, isRoomy: density === ROOMY, stripRowCount: Math.max(answerRowCount, density.minRowCount) }
+    return { ...density, isRegular: density === REGULAR, stripRowCount: Math.max(answerRowCount, density.minRowCount) }
   }
 
   function isFitting(layout: TaskLayout): boolean {
@@ -83,21 +77,5 @@ export function chooseTaskLayout(task: Task, viewport: Viewport): TaskLayout {
     return layout.promptHeight * viewport.fontScale + rowCount * (layout.tileHeight + layout.gap + 2) <= viewport.height
   }
 
-  return [createLayout(ROOMY), createLayout(COMPACT)].find(isFitting) ?? createLayout(DENSE)
-}
-
-export function useChosenTaskLayout(task: Task): TaskLayout {
-  const { contentWidth, windowHeight, fontScale, isShort } = useLayoutMetrics()
-  const { top, bottom } = useSafeAreaInsets()
-  const height = windowHeight - top - bottom - (isShort ? SHORT_FRAME_HEIGHT : TALL_FRAME_HEIGHT)
-  return useMemo(
-    () => chooseTaskLayout(task, { width: contentWidth, height, fontScale }),
-    [task, contentWidth, height, fontScale],
-  )
-}
-
-export const TaskLayoutContext = createContext<TaskLayout>({ ...ROOMY, isRoomy: true, stripRowCount: 2 })
-
-export function useTaskLayout(): TaskLayout {
-  return use(TaskLayoutContext)
+  return [createLayout(REGULAR), createLayout(COMPACT)].find(isFitting) ?? createLayout(DENSE)
 }

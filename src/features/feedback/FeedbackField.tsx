@@ -41,7 +41,7 @@ export function FeedbackField({ text, isSubmitted, onChange }: FeedbackFieldProp
       />
       <View className="flex-row justify-end gap-3">
         {errorMessage !== null && (
-          <Typography isHeavy role="alert" variant="small" color="errorText" className="flex-1">
+          <Typography isBold role="alert" variant="small" color="errorText" className="flex-1">
             {errorMessage}
           </Typography>
         )}

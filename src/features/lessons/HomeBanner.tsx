@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 import { Icon } from '@/components/Icon'
-import { Mascot, type MascotMood } from '@/components/Mascot'
+import { FramedMascot, type MascotMood } from '@/components/Mascot'
 import { RaisedPressable } from '@/components/RaisedSurface'
 import { Typography } from '@/components/Typography'
 import type { Lesson } from '@/domain/course'
@@ -12,18 +12,14 @@ import { useLessonActions } from './useLessonActions'
 type BannerProps = { mood: MascotMood; action: string; title: string; detail: string; onPress: () => void }
 
 function Banner({ mood, action, title, detail, onPress }: BannerProps) {
-  const { isNarrow, isStacked } = useLayoutMetrics()
+  const { isNarrow } = useLayoutMetrics()
   return (
     <RaisedPressable
       aria-label={`${action}. ${title}. ${detail}`}
       surface={{ tone: 'primary', depth: 6, className: 'flex-row items-center gap-3 rounded-sheet p-4' }}
       onPress={onPress}
     >
-      {!isStacked && (
-        <View className="rounded-card bg-surface p-1">
-          <Mascot mood={mood} size={isNarrow ? 48 : 64} />
-        </View>
-      )}
+      <FramedMascot mood={mood} />
       <View className="flex-1">
         <Typography variant="caption" color="onFill" className="uppercase">
           {action}

@@ -1,7 +1,7 @@
 import { Screen, ScrollContent } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
 import { course } from '@/content/course'
-import { findCurrentLesson } from '@/domain/learnerProgress'
+import { findCurrentLesson } from '@/domain/currentLesson'
 import { getTaskTotals } from '@/domain/taskProgress'
 import { ActivityCounters } from '@/features/progress'
 import { MissingVoiceNotice } from '@/features/speech'

@@ -49,8 +49,8 @@ export const LessonCard = memo(function LessonCard({
           </Typography>
           {bestScore !== undefined && <Badge tone="reward" icon="star" label={`${bestScore}/${SESSION_SIZE}`} />}
         </View>
-        <Typography isHeavy>{lesson.titleRu}</Typography>
-        <ProgressBar fraction={masteredCount / taskCount} paleFraction={attemptedCount / taskCount} />
+        <Typography isBold>{lesson.titleRu}</Typography>
+        <ProgressBar fraction={masteredCount / taskCount} secondaryFraction={attemptedCount / taskCount} />
         <View className="flex-row flex-wrap justify-between gap-x-2">
           <Typography variant="caption" color="textSubtle">
             {masteredText}

@@ -22,7 +22,7 @@ function RuleSection({ rule, index }: { rule: Rule; index: number }) {
             {index + 1}
           </Typography>
         </View>
-        <Typography isHeavy className="flex-1">
+        <Typography isBold className="flex-1">
           {rule.titleRu}
         </Typography>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} color="textSubtle" />

@@ -81,7 +81,7 @@ export function AchievementGrid() {
         <View className="flex-row items-center gap-4 pb-2">
           <Medal id={selectedId} isEarned={selectedId in earnedTimes} />
           <View className="flex-1">
-            <Typography isHeavy>{ACHIEVEMENT_DETAILS[selectedId].description}</Typography>
+            <Typography isBold>{ACHIEVEMENT_DETAILS[selectedId].description}</Typography>
             <Typography variant="small" color="textSubtle">
               {describeStatus(earnedTimes[selectedId])}
             </Typography>

@@ -7,9 +7,9 @@ import { IconButton } from '@/components/IconButton'
 import { Typography } from '@/components/Typography'
 import { getAnswerCount } from '@/domain/activity'
 import { formatDate } from '@/domain/dateText'
-import { ANSWER_FORMS, formatCount } from '@/domain/plurals'
 import { capitalizeText } from '@/domain/tokens'
 import { getMonthWeeks, getWeekDays } from './calendarDays'
+import { describeDay } from './describeDay'
 import type { DailyActivity } from './useDailyActivity'
 
 const DAY_APPEARANCES = {
@@ -27,12 +27,7 @@ function Day({ date, dailyActivity: { today, activity, answerTarget } }: { date:
   const answerCount = getAnswerCount(activity, date)
   const { classes, color } = getDayAppearance(answerCount, answerTarget)
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${formatDate(date, 'dayAndMonth')}: ${formatCount(answerCount, ANSWER_FORMS)}`}
-      className="flex-1 items-center"
-    >
+    <View accessible role="img" aria-label={describeDay(date, answerCount)} className="flex-1 items-center">
       <View className={`h-9 w-9 items-center justify-center rounded-full border-2 ${classes}`}>
         <Typography variant="numeral" color={color}>
           {date.getDate()}

@@ -5,9 +5,9 @@ import { createAnimation } from '@/components/createAnimation'
 import { Typography } from '@/components/Typography'
 import { getAnswerCount } from '@/domain/activity'
 import { formatDate } from '@/domain/dateText'
-import { ANSWER_FORMS, formatCount } from '@/domain/plurals'
 import { usePalette, type PaletteColor } from '@/theme/palette'
 import { getWeekDays } from './calendarDays'
+import { describeDay } from './describeDay'
 import type { DailyActivity } from './useDailyActivity'
 
 const MAX_BAR_HEIGHT = 96
@@ -42,7 +42,7 @@ export function WeekChart({ dailyActivity: { today, activity, answerTarget } }: 
             key={date.getTime()}
             accessible
             role="img"
-            aria-label={`${formatDate(date, 'dayAndMonth')}: ${formatCount(answerCount, ANSWER_FORMS)}`}
+            aria-label={describeDay(date, answerCount)}
             className="flex-1 items-center gap-1"
           >
             <Typography variant="caption" color="textSubtle" numberOfLines={1}>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
-import { Mascot, type MascotMood } from '@/components/Mascot'
+import { FramedMascot, type MascotMood } from '@/components/Mascot'
 import { RaisedSurface } from '@/components/RaisedSurface'
 import { Typography } from '@/components/Typography'
 import { course, getTask } from '@/content/course'
@@ -16,15 +16,11 @@ import { useStartReview } from './useStartReview'
 type BannerProps = { mood: MascotMood; title: string; detail: string; buttonLabel: string; onPress: () => void }
 
 function Banner({ mood, title, detail, buttonLabel, onPress }: BannerProps) {
-  const { isNarrow, isStacked } = useLayoutMetrics()
+  const { isNarrow } = useLayoutMetrics()
   return (
     <RaisedSurface tone="accent" depth={6} className="gap-3 rounded-sheet p-4">
       <View className="flex-row items-center gap-3">
-        {!isStacked && (
-          <View className="rounded-card bg-surface p-1">
-            <Mascot mood={mood} size={64} />
-          </View>
-        )}
+        <FramedMascot mood={mood} />
         <View className="flex-1">
           <Typography role="heading" variant={isNarrow ? 'heading' : 'title'} color="onFill">
             {title}

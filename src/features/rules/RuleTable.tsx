@@ -24,7 +24,7 @@ function TableColumn({ rows }: { rows: Rows }) {
           className="flex-row flex-wrap justify-between gap-x-2 rounded-xl bg-background px-2.5 py-1.5"
         >
           <RichText color="textSubtle" className="shrink" text={label} />
-          <RichText isHeavy isItalian boldColor="accentText" className="shrink" text={form} />
+          <RichText isBold isItalian boldColor="accentText" className="shrink" text={form} />
         </View>
       ))}
     </View>

@@ -8,7 +8,7 @@ export function SpokenExample({ textIt, textRu }: Example) {
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <RichText isHeavy isItalian text={textIt} boldColor="accentText" />
+        <RichText isBold isItalian text={textIt} boldColor="accentText" />
         <RichText variant="small" color="textSubtle" text={textRu} />
       </View>
       <SpeakButton text={removeMarkup(textIt)} />

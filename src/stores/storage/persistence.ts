@@ -8,7 +8,7 @@ const FAILURE_COUNT_BEFORE_WARNING = 3
 
 type Slot = ReturnType<typeof createStorageSlot<StorageKey>>
 
-export type PersistenceState = {
+type PersistenceState = {
   readonly isLoaded: boolean
   readonly isSaveFailing: boolean
   /** Reads every key into the user data store. From then on each change to that store is saved. Never rejects. */

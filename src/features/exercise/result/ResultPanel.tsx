@@ -14,15 +14,15 @@ import { useAutoAdvance } from './useAutoAdvance'
 import { useResultFeedback } from './useResultFeedback'
 import { WrongResult } from './WrongResult'
 
-type ResultPanelProps = { task: Task; result: TaskResult; isCovered: boolean; onOpenRule: () => void }
+type ResultPanelProps = { task: Task; result: TaskResult; isOverlayOpen: boolean; onOpenRule: () => void }
 
-export function ResultPanel({ task, result, isCovered, onOpenRule }: ResultPanelProps) {
+export function ResultPanel({ task, result, isOverlayOpen, onOpenRule }: ResultPanelProps) {
   const { correct: isCorrect, given } = result
   // For a correct answer the nearest accepted one is the learner's own, with its commas.
   const alignment = alignAnswer(task, given)
   const sentence = formatSentence(alignment.expectedTokens, task.promptRu)
   const hasSpeechEnded = useResultFeedback(isCorrect, sentence)
-  const autoAdvance = useAutoAdvance({ hasSpeechEnded, isCovered })
+  const autoAdvance = useAutoAdvance({ hasSpeechEnded, isOverlayOpen })
   const speakOnRequest = useSpeakOnRequest()
 
   function replaySentence(): void {

@@ -10,12 +10,12 @@ export const AUTO_ADVANCE_DELAY_MS = 1500
 export type AutoAdvancePhase = 'waiting' | 'counting' | 'off'
 
 /** Once cancelled, by `cancel` or by anything that takes the result out of view, it stays off for this task. */
-export function useAutoAdvance({ hasSpeechEnded, isCovered }: { hasSpeechEnded: boolean; isCovered: boolean }) {
+export function useAutoAdvance({ hasSpeechEnded, isOverlayOpen }: { hasSpeechEnded: boolean; isOverlayOpen: boolean }) {
   const advance = useExercise((state) => state.advance)
   const [isOff, setIsOff] = useState(!useSetting('autoAdvance'))
   const isFocused = useIsFocused()
   const isScreenReaderOn = useIsScreenReaderOn()
-  if (!isOff && (isCovered || !isFocused || isScreenReaderOn)) setIsOff(true)
+  if (!isOff && (isOverlayOpen || !isFocused || isScreenReaderOn)) setIsOff(true)
 
   const activePhase = hasSpeechEnded ? 'counting' : 'waiting'
   const phase: AutoAdvancePhase = isOff ? 'off' : activePhase

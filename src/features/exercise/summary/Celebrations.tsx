@@ -36,7 +36,7 @@ export function Celebrations({ milestones }: { milestones: Milestones }) {
     >
       <Emoji name={emoji} size={40} />
       <View className="flex-1">
-        <Typography isHeavy>{title}</Typography>
+        <Typography isBold>{title}</Typography>
         <Typography variant="small" color="rewardText">
           {description}
         </Typography>

@@ -28,7 +28,7 @@ export function GlossBubble({ request, onExpire }: GlossBubbleProps) {
     <View className="pointer-events-none absolute inset-x-0 bottom-full items-center pb-2">
       <Motion key={request.word} effect="fadeIn">
         <View className="items-center rounded-2xl bg-text px-4 py-2">
-          <Typography isHeavy isItalian color="surface">
+          <Typography isBold isItalian color="surface">
             {request.word}
           </Typography>
           <Typography variant="small" color="surface" className="text-center">

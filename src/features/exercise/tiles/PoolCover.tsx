@@ -7,7 +7,7 @@ import { useSetting, useVoiceInput } from '@/stores/storesContext'
 /** With the «Без плиток» setting, stands in place of the pool until the learner speaks or asks for the words. */
 export function PoolCover({ children }: PropsWithChildren) {
   const [isCovering, setIsCovering] = useState(useSetting('hideTiles'))
-  const hasSpoken = useVoiceInput((state) => state.status.type === 'heard')
+  const hasSpoken = useVoiceInput((state) => state.status.type === 'recognized')
   if (isCovering && hasSpoken) setIsCovering(false)
 
   if (!isCovering) return children

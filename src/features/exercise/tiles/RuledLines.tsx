@@ -1,6 +1,6 @@
 import { memo, type PropsWithChildren } from 'react'
 import { View } from 'react-native'
-import { useTaskLayout } from '../taskLayout'
+import { useTaskLayout } from '../useTaskLayout'
 
 const LINE_WIDTH = 2
 /** Enough for the longest answer at the largest text size. The lines below the last row are clipped. */

@@ -2,7 +2,7 @@ import { useMemo } from 'react'
 import { View } from 'react-native'
 import type { Task } from '@/domain/course'
 import { createTilePool, type Tile } from '@/domain/tiles'
-import { useTaskLayout } from '../taskLayout'
+import { useTaskLayout } from '../useTaskLayout'
 import { useSession } from '../useSession'
 import type { GlossRequest } from './GlossBubble'
 import { usePickTile } from './usePickTile'
@@ -16,7 +16,7 @@ function PoolTile({ task, tile, onRequestGloss }: GlossProps & { task: Task; til
     <WordTile
       testID="pool-tile"
       tile={tile}
-      state={isPicked ? 'vacant' : 'movable'}
+      state={isPicked ? 'placeholder' : 'movable'}
       actionHint="Добавить в ответ"
       onPress={usePickTile(task)}
       onRequestGloss={onRequestGloss}

@@ -1,12 +1,12 @@
 import { memo } from 'react'
-import { Pressable, View } from 'react-native'
+import { Pressable } from 'react-native'
 import { Motion } from '@/components/Motion'
 import { RaisedSurface } from '@/components/RaisedSurface'
 import { ITALIAN_LANGUAGE_PROPS, Typography } from '@/components/Typography'
 import type { Tile } from '@/domain/tiles'
-import { useTaskLayout } from '../taskLayout'
+import { useTaskLayout } from '../useTaskLayout'
 import type { GlossRequest } from './GlossBubble'
-import { TileTravel } from './TileTravel'
+import { TileTransition } from './TileTransition'
 
 const FACE_COLORS = {
   movable: { fillColor: 'surface', edgeColor: 'outline', textColor: 'text' },
@@ -14,7 +14,7 @@ const FACE_COLORS = {
   correct: { fillColor: 'primaryTint', edgeColor: 'primaryBorder', textColor: 'primaryText' },
   wrong: { fillColor: 'errorTint', edgeColor: 'errorBorder', textColor: 'errorText' },
   /** The placeholder that a picked tile leaves in the pool. The invisible word keeps its width. */
-  vacant: { fillColor: 'surfaceVariant', edgeColor: 'surfaceVariant', textColor: 'surfaceVariant' },
+  placeholder: { fillColor: 'surfaceVariant', edgeColor: 'surfaceVariant', textColor: 'surfaceVariant' },
 } as const
 
 export type TileState = keyof typeof FACE_COLORS
@@ -38,7 +38,7 @@ const TileFace = memo(function TileFace({
       style={{ minWidth: tileHeight, paddingHorizontal: tilePadding }}
       className="items-center justify-center rounded-2xl"
     >
-      <Typography isHeavy variant={textVariant} color={textColor} className={state === 'wrong' ? 'line-through' : ''}>
+      <Typography isBold variant={textVariant} color={textColor} className={state === 'wrong' ? 'line-through' : ''}>
         {word}
       </Typography>
     </RaisedSurface>
@@ -48,9 +48,9 @@ const TileFace = memo(function TileFace({
 function TileBody({ tile, state, isPressed }: { tile: Tile; state: TileState; isPressed: boolean }) {
   const face = <TileFace word={tile.word} state={state} isPressed={isPressed} />
   return (
-    <TileTravel tileId={tile.id} isVacant={state === 'vacant'}>
+    <TileTransition tileId={tile.id} isPlaceholder={state === 'placeholder'}>
       {state === 'wrong' ? <Motion effect="shake">{face}</Motion> : face}
-    </TileTravel>
+    </TileTransition>
   )
 }
 

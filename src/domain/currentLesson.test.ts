@@ -1,5 +1,6 @@
 import { buildCourse, buildLessonProgress, buildMasteredMap, buildProgressMap } from '@test/builders'
-import { EMPTY_PROGRESS, findCurrentLesson } from './learnerProgress'
+import { findCurrentLesson } from './currentLesson'
+import { EMPTY_PROGRESS } from './learnerProgress'
 
 const { lessons, taskIds } = buildCourse({ lessonCount: 3 })
 

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated'
 import { useStores } from '@/stores/storesContext'
 
-const TRAVEL_TIMING = { duration: 180, easing: Easing.out(Easing.cubic) }
+const TRANSITION_TIMING = { duration: 180, easing: Easing.out(Easing.cubic) }
 
 type Position = { x: number; y: number }
 
@@ -23,7 +23,7 @@ function createRegistry(): TileRegistry {
 const RegistryContext = createContext(createRegistry())
 
 /** Measures each tile that moves between the pool and the strip, before React renders the move. */
-export function TileTravelScope({ children }: PropsWithChildren) {
+export function TileTransitionScope({ children }: PropsWithChildren) {
   const { exerciseStore } = useStores()
   const [registry] = useState(createRegistry)
   const isMotionReduced = useReducedMotion()
@@ -41,9 +41,9 @@ export function TileTravelScope({ children }: PropsWithChildren) {
   return <RegistryContext value={registry}>{children}</RegistryContext>
 }
 
-type TravelingViewProps = PropsWithChildren<{ origin: Position; anchorRef: RefObject<View | null> }>
+type TranslatedViewProps = PropsWithChildren<{ origin: Position; anchorRef: RefObject<View | null> }>
 
-function TravelingView({ origin, anchorRef, children }: TravelingViewProps) {
+function TranslatedView({ origin, anchorRef, children }: TranslatedViewProps) {
   const offset = useSharedValue<Position | null>(null)
   const remainingFraction = useSharedValue(1)
 
@@ -51,7 +51,7 @@ function TravelingView({ origin, anchorRef, children }: TravelingViewProps) {
   useEffect(() => {
     const target = anchorRef.current?.getBoundingClientRect() ?? origin
     offset.set({ x: origin.x - target.x, y: origin.y - target.y })
-    remainingFraction.set(withTiming(0, TRAVEL_TIMING))
+    remainingFraction.set(withTiming(0, TRANSITION_TIMING))
   }, [origin, anchorRef, offset, remainingFraction])
 
   const style = useAnimatedStyle(() => {
@@ -66,25 +66,29 @@ function TravelingView({ origin, anchorRef, children }: TravelingViewProps) {
 
 /**
  * Moves a tile in from its last position. Only the picture moves: its touch target is in place at once.
- * `isVacant` marks the placeholder of a tile that is elsewhere.
+ * `isPlaceholder` marks the placeholder of a tile that is elsewhere.
  */
-export function TileTravel({ tileId, isVacant, children }: PropsWithChildren<{ tileId: string; isVacant: boolean }>) {
+export function TileTransition({
+  tileId,
+  isPlaceholder,
+  children,
+}: PropsWithChildren<{ tileId: string; isPlaceholder: boolean }>) {
   const { views, origins } = use(RegistryContext)
   const anchorRef = useRef<View>(null)
-  const origin = isVacant ? undefined : origins.get(tileId)
+  const origin = isPlaceholder ? undefined : origins.get(tileId)
 
   useEffect(() => {
-    if (isVacant || !anchorRef.current) return
+    if (isPlaceholder || !anchorRef.current) return
     views.set(tileId, anchorRef.current)
     return () => void views.delete(tileId)
-  }, [views, tileId, isVacant])
+  }, [views, tileId, isPlaceholder])
 
   return (
     <View ref={anchorRef} className="pointer-events-none">
       {origin ? (
-        <TravelingView origin={origin} anchorRef={anchorRef}>
+        <TranslatedView origin={origin} anchorRef={anchorRef}>
           {children}
-        </TravelingView>
+        </TranslatedView>
       ) : (
         children
       )}
