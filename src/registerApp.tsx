@@ -10,6 +10,8 @@ import { StoresContext } from '@/stores/storesContext'
 export function registerApp(services: Services): void {
   void preventAutoHideAsync()
   const stores = createStores(services)
+  // Reading overlaps with the first render, which waits for it.
+  void stores.persistenceStore.getState().load()
   const routes = require.context('../app')
 
   registerRootComponent(function App() {

@@ -37,8 +37,9 @@ export function searchEntries<Entry extends { readonly searchTerms: readonly str
 ): readonly Entry[] {
   const foldedQuery = foldText(query)
   if (foldedQuery === '') return entries
+  const candidates = entries.filter((entry) => entry.searchTerms.some((term) => term.includes(foldedQuery)))
   const matches = MATCH_TESTS.flatMap((isMatch) =>
-    entries.filter((entry) => entry.searchTerms.some((term) => isMatch(term, foldedQuery))),
+    candidates.filter((entry) => entry.searchTerms.some((term) => isMatch(term, foldedQuery))),
   )
   return [...new Set(matches)]
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react'
 import { Screen, ScrollContent } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
 import { course } from '@/content/course'
@@ -9,7 +10,11 @@ import { useFocusedUserData } from '@/stores/useFocusedUserData'
 import { CourseCompleteBanner, CurrentLessonBanner } from './HomeBanner'
 import { LessonCard } from './LessonCard'
 
+/** As many as a phone shows without scrolling. The other cards render after the first paint. */
+const INITIAL_CARD_COUNT = 5
+
 export function HomeScreen() {
+  const cardCount = useDeferredValue(course.lessons.length, INITIAL_CARD_COUNT)
   const session = useFocusedUserData((data) => data.session)
   const taskProgress = useFocusedUserData((data) => data.taskProgress)
   const lessonProgress = useFocusedUserData((data) => data.lessonProgress)
@@ -27,7 +32,7 @@ export function HomeScreen() {
           <CourseCompleteBanner />
         )}
         <MissingVoiceNotice />
-        {course.lessons.map((lesson) => {
+        {course.lessons.slice(0, cardCount).map((lesson) => {
           const { attemptedCount, masteredCount } = getTaskTotals(lesson.taskIds, taskProgress)
           return (
             <LessonCard
