@@ -43,6 +43,7 @@ it.each([
   ['a stored value', STORED_VALUES.taskProgress, 'notBackup'],
   ['a newer schemaVersion', replaceFields({ schemaVersion: 2, progress: 'new format' }), 'newerVersion'],
   ['a schemaVersion that was never released', replaceFields({ schemaVersion: 0 }), 'damaged'],
+  ['a schemaVersion written as text', replaceFields({ schemaVersion: '1' }), 'damaged'],
   ['an invalid export time', replaceFields({ exportedAt: 'yesterday' }), 'damaged'],
   ['no progress', replaceFields({ progress: undefined }), 'damaged'],
   ['one invalid record', compactText.replace('"bestScore":9', '"bestScore":99'), 'damaged'],

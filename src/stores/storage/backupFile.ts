@@ -17,7 +17,7 @@ export type BackupError = 'tooLarge' | 'empty' | 'notBackup' | 'truncated' | 'ne
 export type BackupResult = { readonly backup: Backup } | { readonly error: BackupError }
 
 const jsonSchema = v.pipe(v.string(), v.parseJson())
-const headerSchema = v.object({ format: v.literal(FORMAT_NAME), schemaVersion: v.number() })
+const headerSchema = v.object({ format: v.literal(FORMAT_NAME), schemaVersion: v.unknown() })
 const contentSchema = v.object({
   schemaVersion: v.literal(SCHEMA_VERSION),
   exportedAt: timestampSchema,
@@ -53,7 +53,7 @@ export function parseBackup(fileText: string): BackupResult {
   const json = v.safeParse(jsonSchema, text)
   if (!json.success) return { error: diagnoseInvalidJson(text) }
   if (!v.is(headerSchema, json.output)) return { error: 'notBackup' }
-  if (json.output.schemaVersion > SCHEMA_VERSION) return { error: 'newerVersion' }
+  if (Number(json.output.schemaVersion) > SCHEMA_VERSION) return { error: 'newerVersion' }
 
   const content = v.safeParse(contentSchema, json.output)
   if (!content.success) return { error: 'damaged' }
