@@ -38,6 +38,7 @@ function createExerciseState(taskId, query, ...steps) {
   return [`/?tasks=${taskIds}&learner=active&${query}`, pressHomeBanner, ...steps]
 }
 
+const waitForSettling = (page) => page.waitForTimeout(SETTLE_DELAY_MS)
 const answerCorrectly = (page) => answerTask(page, true)
 const answerWrongly = (page) => answerTask(page, false)
 const fillFeedback = fillField('Идея или замечание', 'Добавьте, пожалуйста, урок про имперфект.')
@@ -80,7 +81,13 @@ export const SCREEN_STATES = {
   ),
   'result-longest': createExerciseState(LONGEST_TASK_ID, 'toggle=autoAdvance', answerWrongly),
   'voice-listening': createExerciseState('10-013', 'say=sono le due', pressButtons(MICROPHONE)),
-  'voice-unmatched': createExerciseState('10-013', 'say=sono le otto', pressButtons(MICROPHONE, 'Закончить запись')),
+  'voice-unmatched': createExerciseState(
+    '10-013',
+    'say=sono le otto',
+    pressButtons(MICROPHONE),
+    waitForSettling,
+    pressButtons('Закончить запись'),
+  ),
   'voice-silence': createExerciseState('10-013', 'scenario=recognition-silence', pressButtons(MICROPHONE)),
   'voice-unavailable': createExerciseState('10-013', 'scenario=recognition-unavailable', pressButtons(MICROPHONE)),
   'voice-denied': createExerciseState('10-013', 'scenario=microphone-denied', pressButtons(MICROPHONE)),
@@ -135,5 +142,5 @@ export async function openScreenState(page, stateName, parameters) {
   await page.getByRole('button').first().waitFor()
   for (const step of steps) await step(page)
   await page.evaluate(() => document.fonts.ready)
-  await page.waitForTimeout(SETTLE_DELAY_MS)
+  await waitForSettling(page)
 }

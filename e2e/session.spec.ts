@@ -57,11 +57,21 @@ test('a double click on the last «Далее» does not skip the summary', asyn
   await expect(page.getByRole('heading', { name: 'Верно 1 из 1' })).toBeVisible()
 })
 
-test('the longest task keeps its controls in view on a small phone', async ({ page }) => {
+test('a double click on «Назад» closes one screen', async ({ page }) => {
+  await page.goto('/settings')
+  await pressButton(page, 'Написать авторам')
+
+  await page.getByRole('button', { name: 'Назад' }).dblclick({ delay: 40 })
+
+  await expect(page.getByRole('heading', { name: 'Настройки' })).toBeVisible()
+})
+
+test('the longest task opens with its controls and every tile in view on a small phone', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 })
   await page.goto('/?learner=active&tasks=09-054')
 
   await pressHomeBanner(page)
 
   await expect(page.getByRole('button', { name: 'Убрать последнее слово' })).toBeInViewport({ ratio: 1 })
+  await expect(page.getByTestId('pool-tile').last()).toBeInViewport({ ratio: 1 })
 })

@@ -2,9 +2,11 @@ import type { PropsWithChildren } from 'react'
 import { View } from 'react-native'
 import { useHasJustAppeared } from './doubleTap'
 
-/** Ignores touches just after mounting, so the second half of a double tap cannot press what the first one revealed. */
-export function DoubleTapGuard({ className, children }: PropsWithChildren<{ className?: string }>) {
-  const isBlocking = useHasJustAppeared(true)
+type DoubleTapGuardProps = PropsWithChildren<{ isVisible?: boolean; className?: string }>
+
+/** Ignores touches just after it appears, so the second half of a double tap cannot press what the first one revealed. */
+export function DoubleTapGuard({ isVisible = true, className, children }: DoubleTapGuardProps) {
+  const isBlocking = useHasJustAppeared(isVisible)
   return (
     <View className={className}>
       {children}

@@ -25,6 +25,7 @@ const TYPE_SCALE = {
   small: { fontSize: 14, lineHeight: 20, maxScale: 2 },
   /** A number inside a shape of fixed size. */
   numeral: { fontSize: 14, lineHeight: 18, maxScale: 1.2 },
+  tabLabel: { fontSize: 12, lineHeight: 16, maxScale: 1.3 },
   caption: { fontSize: 12, lineHeight: 16, maxScale: 2 },
 }
 

@@ -15,6 +15,7 @@ export function createLayoutMetrics({ width, height, fontScale }: Omit<ScaledSiz
     /** Text is too large for the width to stand beside a picture or other text, so rows become columns. */
     isStacked: width / fontScale < 280,
     isShort: height / fontScale < 700,
+    isTall: height / fontScale > 1050,
   }
 }
 

@@ -1,12 +1,16 @@
 import { NoticeCard } from '@/components/NoticeCard'
-import { useSetting, useStores, useUserData } from '@/stores/storesContext'
+import { useStores, useUserData } from '@/stores/storesContext'
 
-/** Shows until it is dismissed or the learner has answered once. */
+/** The hint shows until it is dismissed or the learner has answered once. */
+export function useIsFirstTaskHintVisible(): boolean {
+  return useUserData(
+    ({ settings, dailyAnswerCounts }) => !settings.isTileHintDismissed && dailyAnswerCounts.lastAnswerAt === null,
+  )
+}
+
 export function FirstTaskHint() {
   const { actions } = useStores()
-  const isDismissed = useSetting('isTileHintDismissed')
-  const hasAnswered = useUserData((data) => data.dailyAnswerCounts.lastAnswerAt !== null)
-  if (isDismissed || hasAnswered) return null
+  if (!useIsFirstTaskHintVisible()) return null
   return (
     <NoticeCard
       tone="accent"

@@ -11,6 +11,9 @@ import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 import { SpokenPrompt } from './SpokenPrompt'
 import { useTaskLayout } from './useTaskLayout'
 
+/** Below this, a long word in the title size does not fit beside the mascot. */
+const MIN_WIDTH_FOR_LARGE_PROMPT = 340
+
 const FORM_BADGES: Record<SentenceForm, { label: string; tone: Tone }> = {
   affirmative: { label: 'утверждение', tone: 'primary' },
   negative: { label: 'отрицание', tone: 'reward' },
@@ -25,11 +28,11 @@ function getMood(result: TaskResult | undefined, isListening: boolean): MascotMo
 type TaskPromptProps = { task: Task; result: TaskResult | undefined; isListeningTask: boolean }
 
 export function TaskPrompt({ task, result, isListeningTask }: TaskPromptProps) {
-  const { isNarrow, isStacked } = useLayoutMetrics()
+  const { contentWidth, fontScale, isStacked } = useLayoutMetrics()
   const { isRegular, mascotSize } = useTaskLayout()
   const isListening = useVoiceInput((state) => state.status.type === 'listening')
   const mood = useDeferredValue(getMood(result, isListening))
-  const isCompact = isNarrow || !isRegular
+  const isCompact = !isRegular || contentWidth / fontScale < MIN_WIDTH_FOR_LARGE_PROMPT
   const hasMascot = mascotSize > 0 && !isStacked
 
   return (

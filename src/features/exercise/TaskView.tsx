@@ -1,7 +1,9 @@
-import { useRef, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { COLUMN_CLASSES } from '@/components/Screen'
 import type { Task } from '@/domain/course'
+import { createTilePool } from '@/domain/tiles'
+import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 import { ExerciseControls } from './ExerciseControls'
 import { FirstTaskHint } from './FirstTaskHint'
 import { ResultPanel } from './result/ResultPanel'
@@ -12,6 +14,7 @@ import { GlossBubble, type GlossRequest } from './tiles/GlossBubble'
 import { PoolCover } from './tiles/PoolCover'
 import { TilePool } from './tiles/TilePool'
 import { TileTransitionScope } from './tiles/TileTransition'
+import { useScrollToTiles } from './useScrollToTiles'
 import { useSession } from './useSession'
 import { VoiceInputNotice } from './VoiceInputFeedback'
 
@@ -26,19 +29,18 @@ type TaskViewProps = {
 }
 
 export function TaskView({ task, sessionId, isListeningTask, isOverlayOpen, onOpenRule }: TaskViewProps) {
-  const layout = useChosenTaskLayout(task)
-  const scrollRef = useRef<ScrollView>(null)
+  const poolTiles = useMemo(() => createTilePool(task, sessionId), [task, sessionId])
+  const layout = useChosenTaskLayout(task, poolTiles)
+  const { isTall } = useLayoutMetrics()
+  const scrollProps = useScrollToTiles()
   const [glossRequest, setGlossRequest] = useState<GlossRequest | null>(null)
   const result = useSession((session) => session.results[session.index])
 
-  function scrollToStrip(): void {
-    if (result) scrollRef.current?.scrollToEnd({ animated: false })
-  }
-
   return (
     <TaskLayoutContext value={layout}>
-      {/* On a small screen the result leaves little room, and the marked strip is the part to keep in view. */}
-      <ScrollView ref={scrollRef} className="flex-1" contentContainerClassName="grow" onLayout={scrollToStrip}>
+      <ScrollView className="flex-1" contentContainerClassName="grow" {...scrollProps}>
+        {/* On a tablet this spacer keeps the strip near the pool. */}
+        {isTall && <View className="h-52" />}
         <View className={`${COLUMN_CLASSES} grow pb-2 ${layout.isRegular ? 'gap-5 pt-4' : 'gap-2'}`}>
           <TaskPrompt task={task} result={result} isListeningTask={isListeningTask} />
           <TileTransitionScope>
@@ -50,7 +52,7 @@ export function TaskView({ task, sessionId, isListeningTask, isOverlayOpen, onOp
                 <View>
                   <GlossBubble request={glossRequest} onExpire={setGlossRequest} />
                   <PoolCover>
-                    <TilePool task={task} sessionId={sessionId} onRequestGloss={setGlossRequest} />
+                    <TilePool task={task} tiles={poolTiles} onRequestGloss={setGlossRequest} />
                   </PoolCover>
                 </View>
               </View>

@@ -1,11 +1,14 @@
-import { buildTask } from '@test/builders'
 import { chooseTaskLayout } from './taskLayout'
 
-const shortTask = buildTask()
-const longTask = buildTask({
-  answer: 'ho comprato il biglietto ma non ho trovato il passaporto',
-  distractors: 'o se perché',
-})
+function buildWords(answer, pool) {
+  return { answerWords: answer.split(' '), poolWords: pool.split(' ') }
+}
+
+const shortTask = buildWords('io non parlo', 'parli non io no parlo')
+const longTask = buildWords(
+  'ho comprato il biglietto ma non ho trovato il passaporto',
+  'comprato il trovato ma passaporto biglietto se perché o ho ho il non',
+)
 const tallPhone = { width: 358, height: 555, fontScale: 1 }
 const smallPhone = { width: 288, height: 408, fontScale: 1 }
 
@@ -23,6 +26,10 @@ describe('chooseTaskLayout', () => {
   })
 
   it('reserves a strip row for each row of the answer', () => {
-    expect(chooseTaskLayout(longTask, smallPhone).stripRowCount).toBe(3)
+    expect(chooseTaskLayout(longTask, tallPhone).stripRowCount).toBe(3)
+  })
+
+  it('reserves fewer strip rows when the pool would not fit otherwise', () => {
+    expect(chooseTaskLayout(longTask, smallPhone).stripRowCount).toBe(1)
   })
 })

@@ -1,5 +1,3 @@
-import type { Task } from '@/domain/course'
-import { createTiles, getWords } from '@/domain/tiles'
 import { getTextSize } from '@/theme/typography'
 
 /** Sizes in px. `promptHeight` is the room that a prompt of two lines takes, with the gaps around it. */
@@ -34,6 +32,8 @@ const DENSE = {
 /** An average Nunito letter, as a fraction of the font size. */
 const CHARACTER_WIDTH = 0.53
 const TILE_OUTLINE_WIDTH = 4
+/** The line between two rows of the strip. */
+export const LINE_WIDTH = 2
 
 type Density = typeof REGULAR | typeof COMPACT | typeof DENSE
 
@@ -42,6 +42,8 @@ export type TaskLayout = Density & {
   /** The rows that the answer needs. They are reserved at once, so that a tap does not push the pool down. */
   readonly stripRowCount: number
 }
+
+type TaskWords = { answerWords: readonly string[]; poolWords: readonly string[] }
 
 type Viewport = { width: number; height: number; fontScale: number }
 
@@ -64,18 +66,22 @@ function estimateRowCount(words: readonly string[], density: Density, { width, f
 }
 
 /** Returns the largest layout in which the prompt, the whole answer and the pool fit `viewport` without scrolling. */
-export function chooseTaskLayout(task: Task, viewport: Viewport): TaskLayout {
-  const words = getWords(createTiles(task))
-
+export function chooseTaskLayout({ answerWords, poolWords }: TaskWords, viewport: Viewport): TaskLayout {
   function createLayout(density: Density): TaskLayout {
-    const answerRowCount = estimateRowCount(words.slice(0, task.answerTokens.length), density, viewport)
+    const answerRowCount = estimateRowCount(answerWords, density, viewport)
     return { ...density, isRegular: density === REGULAR, stripRowCount: Math.max(answerRowCount, density.minRowCount) }
   }
 
-  function isFitting(layout: TaskLayout): boolean {
-    const rowCount = layout.stripRowCount + estimateRowCount(words, layout, viewport)
-    return layout.promptHeight * viewport.fontScale + rowCount * (layout.tileHeight + layout.gap + 2) <= viewport.height
+  function countSpareRows(layout: TaskLayout): number {
+    const height = viewport.height - layout.promptHeight * viewport.fontScale
+    const availableRowCount = Math.floor(height / (layout.tileHeight + layout.gap + LINE_WIDTH))
+    return availableRowCount - layout.stripRowCount - estimateRowCount(poolWords, layout, viewport)
   }
 
-  return [createLayout(REGULAR), createLayout(COMPACT)].find(isFitting) ?? createLayout(DENSE)
+  const fittingLayout = [REGULAR, COMPACT, DENSE].map(createLayout).find((layout) => countSpareRows(layout) >= 0)
+  if (fittingLayout) return fittingLayout
+
+  // The strip gives up rows, so that the task opens with every tile of the pool in view.
+  const layout = createLayout(DENSE)
+  return { ...layout, stripRowCount: Math.max(layout.stripRowCount + countSpareRows(layout), 1) }
 }

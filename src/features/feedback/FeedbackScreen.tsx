@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { Keyboard, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { ChoiceChips } from '@/components/ChoiceChips'
-import { DoubleTapGuard } from '@/components/DoubleTapGuard'
 import { NoticeCard } from '@/components/NoticeCard'
 import { GroupLabel } from '@/components/RowGroup'
 import { KeyboardScreen, ScreenFooter, ScrollContent } from '@/components/Screen'
@@ -79,9 +78,7 @@ export function FeedbackScreen() {
         </View>
       </ScrollContent>
       <ScreenFooter>
-        <DoubleTapGuard>
-          <Button label="Отправить" tone="primary" icon="paper-plane" onPress={() => runExclusively(submitDraft)} />
-        </DoubleTapGuard>
+        <Button label="Отправить" tone="primary" icon="paper-plane" onPress={() => runExclusively(submitDraft)} />
       </ScreenFooter>
       <Toast message={toastMessage} onDismiss={() => setToastMessage(null)} />
     </KeyboardScreen>

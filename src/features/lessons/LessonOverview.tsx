@@ -9,8 +9,11 @@ import { useFocusedUserData } from '@/stores/useFocusedUserData'
 import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 import { LessonCover } from './LessonCover'
 
+/** Below this, «Существительные» in the title size does not fit beside the cover. */
+const MIN_WIDTH_FOR_LARGE_TITLE = 352
+
 export function LessonOverview({ lesson }: { lesson: Lesson }) {
-  const { isNarrow, isStacked } = useLayoutMetrics()
+  const { contentWidth, fontScale, isStacked } = useLayoutMetrics()
   const taskProgress = useFocusedUserData((data) => data.taskProgress)
   const bestScore = useFocusedUserData((data) => data.lessonProgress[lesson.id]?.bestScore)
   const { attemptedCount, masteredCount, taskCount } = getTaskTotals(lesson.taskIds, taskProgress)
@@ -20,7 +23,10 @@ export function LessonOverview({ lesson }: { lesson: Lesson }) {
       <View className="flex-row items-center gap-3">
         {!isStacked && <LessonCover lessonId={lesson.id} />}
         <View className="flex-1">
-          <Typography role="heading" variant={isNarrow ? 'heading' : 'title'}>
+          <Typography
+            role="heading"
+            variant={contentWidth / fontScale < MIN_WIDTH_FOR_LARGE_TITLE ? 'heading' : 'title'}
+          >
             {lesson.titleRu}
           </Typography>
           <Typography variant="small" color="textSubtle">

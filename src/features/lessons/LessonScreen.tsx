@@ -1,7 +1,6 @@
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
-import { DoubleTapGuard } from '@/components/DoubleTapGuard'
 import { RichText } from '@/components/RichText'
 import { Screen, ScreenFooter, ScrollContent } from '@/components/Screen'
 import { StackHeader } from '@/components/ScreenHeader'
@@ -40,9 +39,7 @@ function LessonDetails({ lesson }: { lesson: Lesson }) {
         <LessonMenu lesson={lesson} />
       </ScrollContent>
       <ScreenFooter>
-        <DoubleTapGuard>
-          <StartButtons lessonId={lesson.id} />
-        </DoubleTapGuard>
+        <StartButtons lessonId={lesson.id} />
       </ScreenFooter>
     </Screen>
   )

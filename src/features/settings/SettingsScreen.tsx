@@ -51,7 +51,7 @@ export function SettingsScreen() {
             title="Автопереход"
             description="К следующему заданию"
           />
-          <SettingToggle name="hideTiles" icon="eye-slash" title="Без плиток" description="Сначала вспомнить самим" />
+          <SettingToggle name="hideTiles" icon="eye-slash" title="Без плиток" description="Сначала вспомните сами" />
           <View>
             <Row icon="bullseye" title="Цель дня" description="Ответов в день" />
             <View className="px-4 pb-1">

@@ -9,6 +9,7 @@ import { useSetting, useStores } from '@/stores/storesContext'
 import { ThemeRoot } from '@/theme/ThemeRoot'
 import { FONT_SOURCES } from '@/theme/typography'
 import { SaveFailureToast } from './SaveFailureToast'
+import { StackScreenLayout } from './StackScreenLayout'
 import { useAppLifecycle } from './useAppLifecycle'
 
 export function RootLayout() {
@@ -26,7 +27,10 @@ export function RootLayout() {
   return (
     <ThemeRoot choice={themeChoice}>
       <OverlayScope>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
+        >
           <Stack.Screen name="(tabs)" />
           {/* BackHandler does not see the iOS swipe, which would skip the exit confirmation. */}
           <Stack.Screen name="exercise" options={{ gestureEnabled: false }} />

@@ -3,7 +3,6 @@ import { Pressable, View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Typography } from '@/components/Typography'
 import { useDueTaskIds } from '@/features/review'
-import { useLayoutMetrics } from '@/theme/useLayoutMetrics'
 
 const TABS = [
   { routeName: 'index', label: 'Уроки', icon: 'book-open' },
@@ -17,14 +16,13 @@ const MAX_SHOWN_COUNT = 99
 type TabButtonProps = { label: string; icon: string; count: number; isSelected: boolean; onPress: () => void }
 
 function TabButton({ label, icon, count, isSelected, onPress }: TabButtonProps) {
-  const { isStacked } = useLayoutMetrics()
   const color = isSelected ? 'primaryText' : 'textSubtle'
   return (
     <Pressable
       role="tab"
       aria-selected={isSelected}
       aria-label={count > 0 ? `${label}: ${count}` : label}
-      className="min-h-14 grow basis-14 items-center justify-center gap-0.5 active:opacity-60"
+      className="min-h-14 grow items-center justify-center gap-0.5 active:opacity-60"
       onPress={onPress}
     >
       <View
@@ -39,12 +37,9 @@ function TabButton({ label, icon, count, isSelected, onPress }: TabButtonProps) 
           </View>
         )}
       </View>
-      {/* Four enlarged labels do not fit in a row, and each tab's screen shows its name. */}
-      {!isStacked && (
-        <Typography variant="caption" color={color} numberOfLines={1}>
-          {label}
-        </Typography>
-      )}
+      <Typography variant="tabLabel" color={color} numberOfLines={1}>
+        {label}
+      </Typography>
     </Pressable>
   )
 }

@@ -23,7 +23,8 @@ type WrongResultProps = {
 
 export function WrongResult({ task, givenTokens, alignment, onReplay, onOpenRule }: WrongResultProps) {
   const { actions } = useStores()
-  const { isNarrow } = useLayoutMetrics()
+  const { isNarrow, isShort } = useLayoutMetrics()
+  const isCompact = isNarrow || isShort
 
   function reportAnswer(): void {
     actions.updateFeedbackDraft((draft) => addAnswerReport(draft, task, givenTokens))
@@ -37,13 +38,17 @@ export function WrongResult({ task, givenTokens, alignment, onReplay, onOpenRule
         title={countMistakes(alignment) === 1 ? 'Почти! Правильно так:' : 'Правильно так:'}
         onReplay={onReplay}
       >
-        <ExpectedSentence alignment={alignment} promptRu={task.promptRu} variant={isNarrow ? 'heading' : 'title'} />
+        <ExpectedSentence alignment={alignment} promptRu={task.promptRu} variant={isCompact ? 'heading' : 'title'} />
       </ResultHeading>
       <View className="flex-row gap-3 rounded-2xl bg-surface px-3 pt-3">
-        {!isNarrow && <Icon name="lightbulb" size={20} color="rewardText" />}
+        {!isCompact && <Icon name="lightbulb" size={20} color="rewardText" />}
         <View className="flex-1">
-          <RichText variant={isNarrow ? 'small' : 'body'} text={getExplanation(task, givenTokens)} />
-          <TextButton label={`Правило: ${getRule(task.ruleId).titleRu} ›`} className="-mt-1" onPress={onOpenRule} />
+          <RichText variant={isCompact ? 'small' : 'body'} text={getExplanation(task, givenTokens)} />
+          <TextButton
+            label={`Правило: ${getRule(task.ruleId).titleRu.replace(':', ' —')} ›`}
+            className="py-1"
+            onPress={onOpenRule}
+          />
         </View>
       </View>
       <TextButton

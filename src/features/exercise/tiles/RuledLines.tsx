@@ -1,8 +1,8 @@
 import { memo, type PropsWithChildren } from 'react'
 import { View } from 'react-native'
+import { LINE_WIDTH } from '../taskLayout'
 import { useTaskLayout } from '../useTaskLayout'
 
-const LINE_WIDTH = 2
 /** Enough for the longest answer at the largest text size. The lines below the last row are clipped. */
 const LINE_COUNT = 9
 

@@ -1,7 +1,6 @@
-import { useMemo } from 'react'
 import { View } from 'react-native'
 import type { Task } from '@/domain/course'
-import { createTilePool, type Tile } from '@/domain/tiles'
+import type { Tile } from '@/domain/tiles'
 import { useTaskLayout } from '../useTaskLayout'
 import { useSession } from '../useSession'
 import type { GlossRequest } from './GlossBubble'
@@ -24,9 +23,8 @@ function PoolTile({ task, tile, onRequestGloss }: GlossProps & { task: Task; til
   )
 }
 
-export function TilePool({ task, sessionId, onRequestGloss }: GlossProps & { task: Task; sessionId: string }) {
+export function TilePool({ task, tiles, onRequestGloss }: GlossProps & { task: Task; tiles: readonly Tile[] }) {
   const { gap } = useTaskLayout()
-  const tiles = useMemo(() => createTilePool(task, sessionId), [task, sessionId])
   return (
     <View role="group" aria-label="Слова для ответа" className="flex-row flex-wrap justify-center" style={{ gap }}>
       {tiles.map((tile) => (

@@ -56,7 +56,8 @@ function TranslatedView({ origin, anchorRef, children }: TranslatedViewProps) {
 
   const style = useAnimatedStyle(() => {
     const { x, y } = offset.get() ?? { x: 0, y: 0 }
-    const fraction = remainingFraction.get()
+    // The first frame's timestamp can precede the start of the timing, which would overshoot the origin.
+    const fraction = Math.min(remainingFraction.get(), 1)
     // The tile is hidden until the offset reaches the UI thread, or it would flash at its destination.
     return { opacity: offset.get() ? 1 : 0, transform: [{ translateX: x * fraction }, { translateY: y * fraction }] }
   })
