@@ -24,7 +24,7 @@ function Segment({ fraction, opacity }: { fraction: number; opacity: number }) {
 export function ProgressBar({ fraction, secondaryFraction = 0 }: { fraction: number; secondaryFraction?: number }) {
   return (
     <View aria-hidden className="h-2.5 rounded-full bg-surface-variant">
-      {secondaryFraction > 0 && <Segment fraction={secondaryFraction} opacity={0.3} />}
+      {secondaryFraction > fraction && <Segment fraction={secondaryFraction} opacity={0.3} />}
       {fraction > 0 && <Segment fraction={fraction} opacity={1} />}
     </View>
   )
